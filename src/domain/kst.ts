@@ -1,0 +1,33 @@
+import { TZDate } from '@date-fns/tz';
+import { millisecondsInDay } from 'date-fns/constants';
+import { lightFormat } from 'date-fns/lightFormat';
+
+/** A calendar date in Korea, as `yyyy-MM-dd`. Such strings sort chronologically. */
+export type KstDate = string;
+
+// A fixed offset, because the zone name Asia/Seoul needs Intl features that Hermes can lack.
+// Korea has no daylight saving time.
+const KST_OFFSET = '+09:00';
+
+/** Returns a Date whose getters, and therefore date-fns formatting, give Korean wall-clock values. */
+export function toKstDateTime(instant: Date): TZDate {
+  return new TZDate(instant, KST_OFFSET);
+}
+
+export function toKstDate(instant: Date): KstDate {
+  return lightFormat(toKstDateTime(instant), 'yyyy-MM-dd');
+}
+
+/** Returns the instant at which Korean clocks show `time` (`HH:mm`) on `date`. */
+export function toInstant(date: KstDate, time = '00:00'): Date {
+  return new Date(`${date}T${time}:00${KST_OFFSET}`);
+}
+
+/** Returns `endDate` minus `startDate` in calendar days. */
+export function countDaysBetween(startDate: KstDate, endDate: KstDate): number {
+  return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
+}
+
+export function addDays(date: KstDate, dayCount: number): KstDate {
+  return new Date(Date.parse(date) + dayCount * millisecondsInDay).toISOString().slice(0, 10);
+}
