@@ -1,4 +1,7 @@
 import * as z from 'zod';
+import { toInstant, type KstDate } from './kst';
+
+export const SUBSCRIPTION_CLOSING_TIME = '16:00';
 
 export const offeringSchema = z.object({
   id: z.string(),
@@ -27,3 +30,30 @@ export const offeringSchema = z.object({
 
 export type Offering = z.infer<typeof offeringSchema>;
 export type Market = Offering['market'];
+
+/** Accepts a null key, so that a free-text allocation's offeringId can be looked up directly. */
+export type OfferingIndex = ReadonlyMap<string | null, Offering>;
+
+const offeringIndexCache = new WeakMap<Offering[], OfferingIndex>();
+
+/** Returns the offerings by id. The index is built once for each array. */
+export function getOfferingIndex(offerings: Offering[]): OfferingIndex {
+  const index =
+    offeringIndexCache.get(offerings) ?? new Map(offerings.map((offering) => [offering.id, offering]));
+  offeringIndexCache.set(offerings, index);
+  return index;
+}
+
+/** Returns null when the listing is not scheduled or the offering is withdrawn. */
+export function getListingDate(offering: Offering | undefined): KstDate | null {
+  return offering?.status === 'active' ? offering.listingDate : null;
+}
+
+export function getListingInstant(offering: Offering): Date | null {
+  const listingDate = getListingDate(offering);
+  return listingDate === null ? null : toInstant(listingDate, offering.listingTime);
+}
+
+export function isSpac({ name }: Offering): boolean {
+  return /기업인수목적|\d+호\s*스팩|스팩\s*\d+호/.test(name);
+}
