@@ -1,0 +1,4 @@
+/** Joins the present parts of a caption with a middle dot. */
+export function joinParts(parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}

@@ -1,0 +1,3 @@
+import type { AppContext } from '../appContext';
+
+export async function rematchCaptures(_context: AppContext): Promise<void> {}
