@@ -8,7 +8,9 @@ const ID_LENGTH = 12;
 export function createExpoCryptoProvider(): CryptoProvider {
   return {
     // nanoid's default generator needs the global `crypto`, which Hermes lacks.
-    generateId: customRandom(urlAlphabet, ID_LENGTH, (byteCount) => getRandomValues(new Uint8Array(byteCount))),
+    generateId: customRandom(urlAlphabet, ID_LENGTH, (byteCount) =>
+      getRandomValues(new Uint8Array(byteCount)),
+    ),
     hashText: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
   };
 }
