@@ -43,7 +43,12 @@ const BROKERAGES_BY_LOOKUP_KEY = new Map(
   ),
 );
 
+/** Returns the canonical name for a listed name or alias, and undefined for any other `name`. */
+export function findKnownBrokerage(name: string): string | undefined {
+  return BROKERAGES_BY_LOOKUP_KEY.get(toLookupKey(name));
+}
+
 /** Returns the name under which a brokerage is stored and compared. An unknown name is only trimmed. */
 export function toCanonicalBrokerage(name: string): string {
-  return BROKERAGES_BY_LOOKUP_KEY.get(toLookupKey(name)) ?? name.trim();
+  return findKnownBrokerage(name) ?? name.trim();
 }

@@ -1,0 +1,72 @@
+import { isBareValue, type NumberToken } from './findNumbers';
+
+/**
+ * What a number in an allocation message counts. `extra` is a share of the allocation other than
+ * `equal` (균등) and `proportional` (비례). `unexplained` is a share count that no table accounts for.
+ */
+export type QuantityRole =
+  | 'total'
+  | 'allotted'
+  | 'equal'
+  | 'proportional'
+  | 'extra'
+  | 'subscribed'
+  | 'estimated'
+  | 'unexplained'
+  | 'unrelated';
+
+/** Words that can follow the keyword of a label without changing its meaning. */
+const LABEL_ENDING =
+  '(?: ?(?:된|받은|받으신|하신|한|확정|완료|결과|내역|방식|공모주|주식|수량|주수|수|량|분|으로|은|는|이|가|총|모두)){0,6}$';
+
+function createLabelPattern(keywords: string): RegExp {
+  return new RegExp(`(?:${keywords})${LABEL_ENDING}`);
+}
+
+/** The first match decides, so a qualified label precedes the plain one. */
+const ROLES_BY_LABEL: [RegExp, QuantityRole][] = [
+  [createLabelPattern('미 ?배정|미입고|환불|한도|단위|보유|잔고|가능|물량'), 'unrelated'],
+  [createLabelPattern('균등(?: ?방식)?(?: ?배정)?'), 'equal'],
+  [createLabelPattern('비례(?: ?방식)?(?: ?배정)?'), 'proportional'],
+  [createLabelPattern('(?:추가|추첨|우선|우대|잔여|일반|(?:^| )[재차]) ?배정|추가로?'), 'extra'],
+  [createLabelPattern('(?:총|최종|확정|실제) ?배정|합계|총계|합산'), 'total'],
+  [createLabelPattern('(?:^| |공모주?|청약|주식)(?:배정|입고(?: ?예정)?|당첨)'), 'allotted'],
+  [/(?:청약|신청)(?: ?(?:하신|한|주식|수량|주수|수|은|는|총)){0,4}$/, 'subscribed'],
+];
+
+const ESTIMATE_LABEL = /예상|배정 ?예정(?!일)|(?:^| )약$/;
+/** A figure for the whole offering, or a rule, instead of this account's result. */
+const GENERAL_LABEL =
+  /(?:당사|기관|우리사주|청약자|투자자|전체|인당|계좌당|평균|최소|최대|최고)(?: ?(?:일반|총|균등|비례|청약|배정|주식|수량|주수|수|은|는)){0,5}$/;
+const GENERAL_SUFFIX =
+  /^ ?(?:이상|이하|미만|초과|이내|단위|후|뒤|도 |라도|까지|부터|일 수|[가를]? ?배정 ?(?:시|되면|받으면|받으시면|될 수|받을|확률|가능))/;
+const SUBSCRIBED_SUFFIX =
+  /^(?: ?중| 가운데|에 대[해한하]|[를을]? ?(?:청약|신청)(?:[하한했해,/]|분| ?중| ?결과| [/→\d-]|\n))/;
+const ALLOTTED_SUFFIX =
+  /^[\]'"]?(?: ?\([^()]{1,30}\))?(?:[가를이을]|이\(가\)|을\(를\))? ?(?:최종 |확정 )?(?:배정|입고)(?:[이을]? ?(?:되었|되셨|됐|됨|받았|받으셨|완료|확정|해 ?드렸|하였|했)|[.!]?(?:\n|$)|[,/]| [(/]|입니다)/;
+const PART_SUFFIX = /^(?: ?\((균등|비례)(?: ?배정)?\)|[가를는] (균등|비례))/;
+const TOTAL_WORD = /(?:^| )(?:총|모두|최종|계)$/;
+
+function findRoleByLabel(label: string): QuantityRole | undefined {
+  return ROLES_BY_LABEL.find(([pattern]) => pattern.test(label))?.[1];
+}
+
+function getShareCountRole({ label, suffix, hasColon }: NumberToken): QuantityRole {
+  const partSuffix = PART_SUFFIX.exec(suffix)?.[0];
+  if (partSuffix) return partSuffix.includes('균등') ? 'equal' : 'proportional';
+  if (SUBSCRIBED_SUFFIX.test(suffix)) return 'subscribed';
+
+  const role = findRoleByLabel(label);
+  if (role) return role === 'allotted' && TOTAL_WORD.test(label) ? 'total' : role;
+  if (ALLOTTED_SUFFIX.test(suffix)) return TOTAL_WORD.test(label) ? 'total' : 'allotted';
+  return hasColon && /공모|발행|모집/.test(label) ? 'unrelated' : 'unexplained';
+}
+
+export function getQuantityRole(token: NumberToken): QuantityRole {
+  const { unit, label, suffix, hasColon } = token;
+  const isBareQuantity = isBareValue(token) && (hasColon || /(?:수량|수)$/.test(label));
+  if (unit !== 'shares' && !isBareQuantity) return 'unrelated';
+  if (ESTIMATE_LABEL.test(label)) return 'estimated';
+  if (GENERAL_LABEL.test(label) || GENERAL_SUFFIX.test(suffix)) return 'unrelated';
+  return unit === 'shares' ? getShareCountRole(token) : (findRoleByLabel(label) ?? 'unrelated');
+}

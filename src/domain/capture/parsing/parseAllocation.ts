@@ -1,0 +1,75 @@
+import type { ReviewReason } from '../capturedMessage';
+import { endsWithEllipsis, sliceThroughSentence } from './messageText';
+import type { ParsedContent } from './parsedMessage';
+import { readAllottedQuantity, type QuantityReading } from './readAllottedQuantity';
+
+const OTHER_PRODUCT =
+  /[유무]상 ?(?:증자|청약)|(?<!공모주? ?[/·(] ?)실권주|신주인수권|주주 ?(?:배정|우선)|구주주|\b[ED]L[SB]\b|채권|국채|[회환]사채|펀드|배당금/;
+const PRODUCT_FIELD = /(?:구분|유형|종류) ?:[^\n]{1,30}/g;
+
+/** Receipts, schedules, estimates and promotions, which mention an allocation that has not happened. */
+const BEFORE_ALLOCATION =
+  /청약[이을]? ?(?:정상(?:적으로)? ?)?(?:접수|완료|신청(?! ?(?:수량|주수))|예약|취소|마감|일정|예정|시작|개시|안내)|경쟁률 ?(?:안내|현황)|예상|이벤트/;
+const RESULT_ANNOUNCEMENT =
+  /(?<!예상 ?(?:균등 ?)?)배정 ?(?:및 ?[가-힣]{2,4} ?)?(?:결과|내역)? ?(?:안내|통보|통지|알림)(?![가-힣]| ?예정| ?:)|배정[이을]? ?(?:되었|되셨|됐|받았|받으셨|완료(?! ?[후시]))|(?:배정|청약) ?결과[\]>]?\n/;
+const RESULT_MENTION = /배정 ?(?:결과|내역|수량|주수|주식|금액|취소|정정)|배정이 취소/;
+
+const PROVISIONAL = new RegExp(
+  [
+    '추가 ?(?:납입|납부|입금)(?![가-힣 ]{0,8}(?:\\(원\\))? ?:? ?(?:0(?![\\d,./월-])|없|해당 ?없|불필요))',
+    '(?<![가-힣])가배정|잠정|미확정|(?:임시|예비|조건부) ?배정|미납|부족 ?금',
+    '(?:납입|납부|입금)[가-힣 ]{0,12}(?:확정|않으면)',
+    '(?:수량|배정|결과)[은이는]? [가-힣 ]{0,16}(?:변경될|변동될|달라질|다를) 수',
+  ].join('|'),
+);
+const ESTIMATE = /예상 ?(?:균등 ?|비례 ?)?(?:배정|수량|결과|치)|배정 ?(?:예상|예정(?!일))|배정될|예상[됩돼]/;
+const CORRECTION =
+  /정정|철회|무효|착오|오류|오발송|잘못|회수|취소(?![가는할]? ?(?:불가|수 없))|(?:배정|수량|결과)[이가]? ?(?:변경|수정)|변경 ?[전후]/;
+/** Wording that makes the number something other than one account's result. */
+const NOT_ONE_RESULT =
+  /(?:^|\s)(?:각각?|외) ?\d|주씩|예시|예\)|테스트|모의|선착순|특별 ?(?:공모|배정)|기관 ?(?:계좌|물량)/;
+
+function hasAllocationKeywords(text: string): boolean {
+  return text.includes('배정') && /공모|청약/.test(text);
+}
+
+function isOtherProduct(text: string, statement: string): boolean {
+  return [statement, ...(text.match(PRODUCT_FIELD) ?? [])].some((part) => OTHER_PRODUCT.test(part));
+}
+
+function precedesAllocation(statement: string): boolean {
+  return BEFORE_ALLOCATION.test(statement) && !RESULT_ANNOUNCEMENT.test(statement);
+}
+
+function reportsResult(text: string, statement: string, reading: QuantityReading): boolean {
+  if (precedesAllocation(statement)) return reading.status === 'read' && reading.quantity > 0;
+  if (reading.status !== 'absent' || reading.hasUnexplainedCount) return true;
+  return (
+    endsWithEllipsis(text) ||
+    [RESULT_ANNOUNCEMENT, RESULT_MENTION, PROVISIONAL, ESTIMATE].some((pattern) => pattern.test(text))
+  );
+}
+
+function findReviewReason(text: string, statement: string, { status }: QuantityReading): ReviewReason | null {
+  if (status !== 'read' && endsWithEllipsis(text)) return 'truncated';
+  if (PROVISIONAL.test(text) || ESTIMATE.test(text) || precedesAllocation(statement)) return 'provisional';
+  if (status === 'conflicting' || CORRECTION.test(text) || NOT_ONE_RESULT.test(statement)) return 'ambiguous';
+  return status === 'read' ? null : 'missingField';
+}
+
+/** Returns null unless the normalized `text` reports the result of an IPO subscription. */
+export function parseAllocation(text: string): ParsedContent | null {
+  if (!hasAllocationKeywords(text)) return null;
+  const reading = readAllottedQuantity(text);
+  const statement = reading.status === 'absent' ? text : sliceThroughSentence(text, reading.index);
+  if (isOtherProduct(text, statement) || !reportsResult(text, statement, reading)) return null;
+  return {
+    messageType: 'allocation',
+    quantity: reading.status === 'read' ? reading.quantity : null,
+    unitPrice: null,
+    priceMayBeTotal: false,
+    orderProgress: null,
+    reviewReason: findReviewReason(text, statement, reading),
+    statement,
+  };
+}

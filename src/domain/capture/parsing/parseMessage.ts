@@ -1,0 +1,55 @@
+import type { ReviewReason } from '../capturedMessage';
+import { normalizeStockName } from '../normalizeStockName';
+import { findHeadingBrokerage } from '../sender';
+import { expandTables } from './expandTables';
+import { normalizeText } from './messageText';
+import { parseAllocation } from './parseAllocation';
+import type { ParsedContent, ParsedMessage } from './parsedMessage';
+import { parseSale } from './parseSale';
+import { readMaskedAccounts, readOrderNumber } from './readIdentifiers';
+import { listCandidateNameKeys, readLabelledNames } from './readStockNames';
+
+// Korean law requires this mark on commercial messages.
+const ADVERT_MARK = /[([] ?광고 ?[)\]]/;
+
+function parseContent(text: string, brokerage: string | null): ParsedContent | null {
+  const allocation = parseAllocation(text);
+  const sale = parseSale(text, brokerage);
+  if (!allocation || !sale) return allocation ?? sale;
+  if (sale.quantity === null) return allocation;
+  return allocation.quantity === null ? sale : { ...allocation, reviewReason: 'ambiguous' };
+}
+
+/**
+ * Reads an allocation result or a sell execution, and returns null for any other text.
+ * `senderBrokerage` selects the sale override when the text has no heading.
+ */
+export function parseMessage(rawText: string, senderBrokerage: string | null = null): ParsedMessage | null {
+  const text = expandTables(normalizeText(rawText));
+  if (ADVERT_MARK.test(text)) return null;
+  const brokerage = findHeadingBrokerage(text);
+  const content = parseContent(text, senderBrokerage ?? brokerage);
+  if (!content) return null;
+
+  const { statement, ...fields } = content;
+  const names = readLabelledNames(text);
+  const labelledNameKeys = [...new Set(names.map(({ name }) => normalizeStockName(name)))];
+  const accounts = readMaskedAccounts(text);
+  const isNameCutOff = names.some(({ isCutOff }) => isCutOff);
+
+  let reviewReason: ReviewReason | null = content.reviewReason;
+  if (isNameCutOff) reviewReason = 'truncated';
+  else if (labelledNameKeys.length > 1 || accounts.length > 1) reviewReason = 'ambiguous';
+
+  const nameKeys = names.length > 0 ? labelledNameKeys : listCandidateNameKeys(statement);
+  return {
+    ...fields,
+    reviewReason,
+    stockName: names[0]?.name ?? null,
+    // The start of one issuer's name can be the whole name of another.
+    nameKeys: isNameCutOff ? [] : nameKeys,
+    brokerage,
+    maskedAccount: accounts[0] ?? null,
+    orderNumber: readOrderNumber(text),
+  };
+}

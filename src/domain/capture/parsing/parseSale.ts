@@ -1,0 +1,93 @@
+import { MAX_QUANTITY } from '../../allocation';
+import { groupBy } from '../../collections';
+import type { ReviewReason } from '../capturedMessage';
+import { findNumbers, getCommonValue, mayBeCutOff, type NumberToken } from './findNumbers';
+import { endsWithEllipsis, sliceThroughSentence } from './messageText';
+import type { ParsedContent } from './parsedMessage';
+import { getSaleRole, SALE_OVERRIDES, type SaleRole } from './saleLabels';
+
+/** A label that names both sides, as in `매도/매수 구분`. */
+const BOTH_SIDES_LABEL = /매도 ?[/·]? ?매수|매수 ?[/·]? ?매도/g;
+const SELL = /매도(?![가는]? ?가능|할|하실)|판매|팔았|팔렸/;
+const BUY = /매수(?! ?(?:평균|단가|가|금액))|구매|샀/;
+const EXECUTION =
+  /(?<!미)체결(?![이은]? ?(?:되지|되면|될|안 ?[되됐]|시 |후|전 |예정|대기|여부))|(?:판매|매도)[가를]? ?(?:완료|되었|됐|했)|팔았|팔렸/;
+const NO_EXECUTION =
+  /접수|예약|거부|실패|만료|취소|정정|도달|미체결(?! ?(?:수량|잔량)? ?:? ?\d)|체결[이은]? ?(?:되지|안 ?[되됐])/;
+const CORRECTION =
+  /(?:정정|취소)(?![/·]|[가는할]? ?(?:불가|수 없)| ?수량 ?:? ?0)|착오|오류|무효|모의|예시|테스트/;
+const FOREIGN_CURRENCY = /\b(?:USD|JPY|HKD|CNY|EUR)\b|[$¥€]|\d ?(?:달러|위안)/;
+/** A number such as `28,400` at the very end has all the digits of its last group. */
+const COMPLETE_FINAL_NUMBER = /,\d{3}$/;
+
+type TokensByRole = Map<SaleRole | undefined, NumberToken[]>;
+
+function selectFirstRole(tokensByRole: TokensByRole, roles: (SaleRole | undefined)[]): NumberToken[] {
+  return tokensByRole.get(roles.find((role) => tokensByRole.has(role))) ?? [];
+}
+
+/** The amount can differ by less than 1 KRW a share, because an average unit price is rounded. */
+function contradictsAmount(
+  { quantity, unitPrice, priceMayBeTotal }: ParsedContent,
+  amount: number | null,
+): boolean {
+  if (quantity === null || unitPrice === null || amount === null || priceMayBeTotal) return false;
+  return Math.abs(quantity * unitPrice - amount) >= quantity;
+}
+
+function findReviewReason(
+  text: string,
+  content: ParsedContent,
+  tokensByRole: TokensByRole,
+): ReviewReason | null {
+  const { quantity, unitPrice } = content;
+  const amountTokens = selectFirstRole(tokensByRole, ['amount']).filter((token) => !mayBeCutOff(token));
+  const hasSeveralExecutions = selectFirstRole(tokensByRole, ['executed']).length > 1;
+  if (
+    hasSeveralExecutions ||
+    CORRECTION.test(text) ||
+    contradictsAmount(content, getCommonValue(amountTokens))
+  ) {
+    return 'ambiguous';
+  }
+  if (!quantity || !unitPrice) return endsWithEllipsis(text) ? 'truncated' : 'missingField';
+  return quantity > MAX_QUANTITY || BUY.test(text) ? 'ambiguous' : null;
+}
+
+/** Returns null unless the normalized `messageText` reports an executed sell order in KRW. */
+export function parseSale(messageText: string, brokerage: string | null): ParsedContent | null {
+  const text = messageText.replace(BOTH_SIDES_LABEL, '매매');
+  if (!SELL.test(text) || !EXECUTION.test(text)) return null;
+
+  const override = SALE_OVERRIDES.get(brokerage);
+  const tokens = findNumbers(text).filter((token) => !mayBeCutOff(token) || COMPLETE_FINAL_NUMBER.test(text));
+  const tokensByRole: TokensByRole = groupBy(tokens, getSaleRole);
+  const quantityTokens = selectFirstRole(tokensByRole, ['executed', 'cumulative', override?.quantityRole]);
+  const priceTokens = selectFirstRole(tokensByRole, ['unitPrice', override?.priceRole]);
+  const quantity = getCommonValue(quantityTokens);
+  const lastIndex = Math.max(
+    quantityTokens.at(-1)?.index ?? text.length,
+    priceTokens.at(-1)?.index ?? text.length,
+  );
+  const statement = sliceThroughSentence(text, lastIndex);
+
+  const hasExecutedLabel = quantityTokens.some(({ label }) => /체결 ?(?:수량|주수|량)$/.test(label));
+  const isUnfilled = quantity === 0 || (NO_EXECUTION.test(statement) && !hasExecutedLabel);
+  const isBuyOrder = BUY.test(statement) && !SELL.test(statement);
+  if (isUnfilled || isBuyOrder || FOREIGN_CURRENCY.test(statement)) return null;
+
+  const content: ParsedContent = {
+    messageType: 'sale',
+    quantity,
+    unitPrice: getCommonValue(priceTokens),
+    priceMayBeTotal: !tokensByRole.has('unitPrice'),
+    orderProgress: {
+      orderedQuantity: getCommonValue(selectFirstRole(tokensByRole, ['ordered'])),
+      cumulativeQuantity: getCommonValue(selectFirstRole(tokensByRole, ['cumulative'])),
+      isComplete: /전량|전부|모두 (?:체결|매도|판매)/.test(text),
+    },
+    reviewReason: null,
+    statement,
+  };
+  return { ...content, reviewReason: findReviewReason(text, content, tokensByRole) };
+}

@@ -1,0 +1,28 @@
+import type { Allocation } from '../../allocation';
+import type { MessageFields } from '../classification';
+
+type AccountFields = Pick<MessageFields, 'brokerage' | 'maskedAccount'>;
+
+/** False when either account is unknown. */
+export function hasDifferentAccount(left: AccountFields, right: AccountFields): boolean {
+  if (left.maskedAccount === null || right.maskedAccount === null) return false;
+  return left.maskedAccount.replace(/-/g, '') !== right.maskedAccount.replace(/-/g, '');
+}
+
+/** Returns the distinct holders of `allocations`. Null is the user. */
+export function listHolderIds(allocations: Allocation[]): (string | null)[] {
+  return [...new Set(allocations.map(({ holderId }) => holderId))];
+}
+
+/** Returns the holders whose allocations have the message's brokerage and masked account. */
+export function listAccountHolderIds(allocations: Allocation[], message: AccountFields): (string | null)[] {
+  if (message.maskedAccount === null) return [];
+  return listHolderIds(
+    allocations.filter(
+      (allocation) =>
+        allocation.brokerage === message.brokerage &&
+        allocation.maskedAccount !== null &&
+        !hasDifferentAccount(allocation, message),
+    ),
+  );
+}
