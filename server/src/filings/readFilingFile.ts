@@ -2,6 +2,8 @@ import { readFile, stat } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { crc32 } from 'node:zlib';
 import { unzipSync, type UnzipFileInfo } from 'fflate';
+import iconv from 'iconv-lite';
+import { detect } from 'jschardet';
 import { z } from 'zod';
 import { extractFilingFacts } from './extractFilingFacts.ts';
 import type { Filing } from './filing.ts';
@@ -67,18 +69,21 @@ export async function readFilingFile(path: string): Promise<Filing> {
   const { receiptNumber, filingDate } = parseFileName(basename(path));
   assertSizeWithinLimit('file', (await stat(path)).size);
   const content = await readFile(path);
-  const xml = /\.zip$/i.test(path) ? unzipDocument(content, `${receiptNumber}.xml`) : content;
+  const bytes = /\.zip$/i.test(path) ? unzipDocument(content, `${receiptNumber}.xml`) : content;
+  const { encoding, mimeType } = detect(bytes, { detectEncodings: ['utf-8', 'utf-16', 'cp949'] });
+  if (!encoding) throw new Error(`document is ${mimeType}, not XML text`);
+  const xml = iconv.decode(bytes, encoding);
   // A truncated amendment could end between an old value and its correction.
   if (!xml.includes('</DOCUMENT>')) {
-    throw new Error('</DOCUMENT> is missing: the file is truncated, saved as UTF-16 or not a DART document');
+    throw new Error('</DOCUMENT> is missing: the file is truncated or not a DART document');
   }
 
   const document = parseFilingDocument(xml);
   if (!document.corpCode || !/^\d{8}$/.test(document.corpCode)) {
     throw new Error('document has no 8-digit corpCode in <COMPANY-NAME AREGCIK>');
   }
-  if (document.documentName.includes('\uFFFD')) {
-    throw new Error('document text is not in the encoding that its XML declaration names');
+  if (!/[가-힣]/.test(document.compactText)) {
+    throw new Error('document has no Korean text: its encoding is damaged; download it again');
   }
   return {
     receiptNumber,
