@@ -3,14 +3,15 @@ const HANGUL_LETTER_NAMES =
     ' ',
   );
 
+const MARKET = '유가(?:증권)?|코스피|코스닥|코넥스|KOSPI|KOSDAQ|KONEX';
+const TICKER = 'A?\\d{2}[\\dA-Z]{4}';
 const NAME_ANNOTATION = new RegExp(
   [
     '\\(주\\)|주식회사|\\(보통주\\)|(?:기명식 ?)?보통주',
-    '[([](?:유가(?:증권)?|코스피|코스닥|코넥스|KOSPI|KOSDAQ|KONEX)[)\\]]',
+    `[([](?:(?:${MARKET}|${TICKER}|종목코드)[ ,:/]{0,3}){1,3}[)\\]]`,
+    `\\b${TICKER}\\b(?![가-힣])`,
     // A former name.
     '\\(구[. ,:][^()]{1,30}\\)',
-    // A ticker, with or without brackets.
-    '[([]A?\\d[\\dA-Z]{5}[)\\]]|\\bA\\d[\\dA-Z]{5}\\b',
   ].join('|'),
   'g',
 );

@@ -3,6 +3,7 @@ const CIRCLED_NUMBERS = /[\u2460-\u249b]/g;
 const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u2060\ufeff]|\ufe0f/g;
 /** A label whose letters are padded for alignment, such as `종 목 명 :`. */
 const PADDED_LABEL = /(?<![가-힣\d])[가-힣](?: [가-힣]){1,5}(?= ?:)/g;
+const TRANSACTION_KIND_FIELD = /(?:구분|유형|종류|내용|상태) ?:[^\n]{1,30}/g;
 const SENTENCE_END = /\n|[.!?](?: |$)/;
 
 /** Every pattern in this directory assumes this form: NFKC, LF line breaks, single spaces, no blank lines. */
@@ -23,8 +24,13 @@ export function endsWithEllipsis(text: string): boolean {
   return text.trimEnd().endsWith('..');
 }
 
-/** Returns `text` through the sentence that contains `index`, which leaves out footnotes and promotions. */
-export function sliceThroughSentence(text: string, index: number): string {
+/**
+ * Returns `text` through the sentence that contains `index`, plus any later field that names the kind
+ * of transaction. This leaves out footnotes and promotions, whose words would be misread.
+ */
+export function extractStatement(text: string, index: number): string {
   const distance = text.slice(index).search(SENTENCE_END);
-  return distance === -1 ? text : text.slice(0, index + distance);
+  if (distance === -1) return text;
+  const end = index + distance;
+  return [text.slice(0, end), ...(text.slice(end).match(TRANSACTION_KIND_FIELD) ?? [])].join('\n');
 }

@@ -1,18 +1,22 @@
 import type { ReviewReason } from '../capturedMessage';
-import { endsWithEllipsis, sliceThroughSentence } from './messageText';
+import { endsWithEllipsis, extractStatement } from './messageText';
 import type { ParsedContent } from './parsedMessage';
 import { readAllottedQuantity, type QuantityReading } from './readAllottedQuantity';
 
 const OTHER_PRODUCT =
   /[유무]상 ?(?:증자|청약)|(?<!공모주? ?[/·(] ?)실권주|신주인수권|주주 ?(?:배정|우선)|구주주|\b[ED]L[SB]\b|채권|국채|[회환]사채|펀드|배당금/;
-const PRODUCT_FIELD = /(?:구분|유형|종류) ?:[^\n]{1,30}/g;
 
 /** Receipts, schedules, estimates and promotions, which mention an allocation that has not happened. */
 const BEFORE_ALLOCATION =
-  /청약[이을]? ?(?:정상(?:적으로)? ?)?(?:접수|완료|신청(?! ?(?:수량|주수))|예약|취소|마감|일정|예정|시작|개시|안내)|경쟁률 ?(?:안내|현황)|예상|이벤트/;
+  /청약[이을]? ?(?:정상(?:적으로)? ?)?(?:접수|완료|신청(?! ?(?:수량|주수))|예약|취소|마감|일정|예정|시작|개시|안내|했어요|첫날|마지막)|경쟁률 ?(?:안내|현황)|예상|이벤트/;
+/** A notice for all customers, whose 균등 and 비례 figures describe the whole offering. */
+const PUBLIC_NOTICE = /청약 ?일정|경쟁률 ?(?:안내|현황)/;
+/** A heading such as `배정 안내`, or a verb in the past tense. It overrides BEFORE_ALLOCATION. */
 const RESULT_ANNOUNCEMENT =
-  /(?<!예상 ?(?:균등 ?)?)배정 ?(?:및 ?[가-힣]{2,4} ?)?(?:결과|내역)? ?(?:안내|통보|통지|알림)(?![가-힣]| ?예정| ?:)|배정[이을]? ?(?:되었|되셨|됐|받았|받으셨|완료(?! ?[후시]))|(?:배정|청약) ?결과[\]>]?\n/;
-const RESULT_MENTION = /배정 ?(?:결과|내역|수량|주수|주식|금액|취소|정정)|배정이 취소/;
+  /(?<!예상 ?(?:균등 ?)?)배정 ?(?:및 ?[가-힣]{2,4} ?)?(?:결과|내역)? ?(?:안내|통보|통지|알림)(?![가-힣]| ?예정| ?:)|배정[이을]? ?(?:되었|되셨|됐|받았|받으셨|완료(?! ?[후시]))|(?:(?:배정|청약) ?결과|(?:공모주|청약) ?배정)[\]>]?\n/;
+/** Weaker evidence of a result, which is enough for the inbox. */
+const RESULT_MENTION =
+  /배정[이은]? ?(?:결과|내역|주식|금액|확정|취소|정정)|미배정|수량|주수|종목명|\d ?주(?! ?(?:이상|이내|[간일당]))/;
 
 const PROVISIONAL = new RegExp(
   [
@@ -22,19 +26,16 @@ const PROVISIONAL = new RegExp(
     '(?:수량|배정|결과)[은이는]? [가-힣 ]{0,16}(?:변경될|변동될|달라질|다를) 수',
   ].join('|'),
 );
-const ESTIMATE = /예상 ?(?:균등 ?|비례 ?)?(?:배정|수량|결과|치)|배정 ?(?:예상|예정(?!일))|배정될|예상[됩돼]/;
+const ESTIMATE =
+  /예상 ?(?:균등 ?|비례 ?)?(?:배정|수량|결과|치)|배정 ?(?:예상|예정(?!일))|배정될|예상[됩돼]|\d주 ?\(?예[상정]/;
 const CORRECTION =
-  /정정|철회|무효|착오|오류|오발송|잘못|회수|취소(?![가는할]? ?(?:불가|수 없))|(?:배정|수량|결과)[이가]? ?(?:변경|수정)|변경 ?[전후]/;
+  /정정|철회|무효|착오|오류|오발송|잘못(?! ?(?:수신|받))|회수|취소(?![가는할]? ?(?:불가|수 없))|(?:배정|수량|결과)[이가]? ?(?:변경|수정)|변경 ?[전후]/;
 /** Wording that makes the number something other than one account's result. */
 const NOT_ONE_RESULT =
-  /(?:^|\s)(?:각각?|외) ?\d|주씩|예시|예\)|테스트|모의|선착순|특별 ?(?:공모|배정)|기관 ?(?:계좌|물량)/;
+  /(?:^|\s)(?:각각?|외) ?\d|주씩|예시|예\)|테스트|모의|선착순|특별 ?(?:공모|배정)|기관 ?(?:계좌|물량)|우리사주|(?:[자객관]|분들)(?:에게|께|에는)|원 ?(?:당|마다)|(?:추가 ?|재)배정(?! ?(?:수량)? ?:? ?\d)/;
 
 function hasAllocationKeywords(text: string): boolean {
   return text.includes('배정') && /공모|청약/.test(text);
-}
-
-function isOtherProduct(text: string, statement: string): boolean {
-  return [statement, ...(text.match(PRODUCT_FIELD) ?? [])].some((part) => OTHER_PRODUCT.test(part));
 }
 
 function precedesAllocation(statement: string): boolean {
@@ -42,8 +43,11 @@ function precedesAllocation(statement: string): boolean {
 }
 
 function reportsResult(text: string, statement: string, reading: QuantityReading): boolean {
-  if (precedesAllocation(statement)) return reading.status === 'read' && reading.quantity > 0;
-  if (reading.status !== 'absent' || reading.hasUnexplainedCount) return true;
+  if (precedesAllocation(statement)) {
+    const hasQuantity = reading.status === 'read' ? reading.quantity > 0 : reading.status !== 'absent';
+    return hasQuantity && !PUBLIC_NOTICE.test(statement);
+  }
+  if (reading.status !== 'absent') return true;
   return (
     endsWithEllipsis(text) ||
     [RESULT_ANNOUNCEMENT, RESULT_MENTION, PROVISIONAL, ESTIMATE].some((pattern) => pattern.test(text))
@@ -61,8 +65,8 @@ function findReviewReason(text: string, statement: string, { status }: QuantityR
 export function parseAllocation(text: string): ParsedContent | null {
   if (!hasAllocationKeywords(text)) return null;
   const reading = readAllottedQuantity(text);
-  const statement = reading.status === 'absent' ? text : sliceThroughSentence(text, reading.index);
-  if (isOtherProduct(text, statement) || !reportsResult(text, statement, reading)) return null;
+  const statement = reading.status === 'absent' ? text : extractStatement(text, reading.index);
+  if (OTHER_PRODUCT.test(statement) || !reportsResult(text, statement, reading)) return null;
   return {
     messageType: 'allocation',
     quantity: reading.status === 'read' ? reading.quantity : null,

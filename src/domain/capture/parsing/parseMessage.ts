@@ -9,7 +9,7 @@ import { parseSale } from './parseSale';
 import { readMaskedAccounts, readOrderNumber } from './readIdentifiers';
 import { listCandidateNameKeys, readLabelledNames } from './readStockNames';
 
-// Korean law requires this mark on commercial messages.
+// Korean law requires this mark at the start of a commercial message.
 const ADVERT_MARK = /[([] ?광고 ?[)\]]/;
 
 function parseContent(text: string, brokerage: string | null): ParsedContent | null {
@@ -26,10 +26,9 @@ function parseContent(text: string, brokerage: string | null): ParsedContent | n
  */
 export function parseMessage(rawText: string, senderBrokerage: string | null = null): ParsedMessage | null {
   const text = expandTables(normalizeText(rawText));
-  if (ADVERT_MARK.test(text)) return null;
   const brokerage = findHeadingBrokerage(text);
   const content = parseContent(text, senderBrokerage ?? brokerage);
-  if (!content) return null;
+  if (!content || ADVERT_MARK.test(content.statement)) return null;
 
   const { statement, ...fields } = content;
   const names = readLabelledNames(text);

@@ -19,7 +19,7 @@ export interface ParsedContent {
   orderProgress: OrderProgress | null;
   /** Why the text alone rules out an automatic record. */
   reviewReason: ReviewReason | null;
-  /** The text through the sentence that states the result. */
+  /** The text without its footnotes and promotions. */
   statement: string;
 }
 

@@ -2,12 +2,13 @@ import { MAX_QUANTITY } from '../../allocation';
 import { groupBy, sumBy } from '../../collections';
 import { getQuantityRole, type QuantityRole } from './allocationLabels';
 import { findNumbers, getCommonValue, mayBeCutOff, type NumberToken } from './findNumbers';
+import { extractStatement } from './messageText';
 
 /** `index` is the offset in the text of the last number or phrase that was read. */
 export type QuantityReading =
   | { status: 'read'; quantity: number; index: number }
   | { status: 'incomplete' | 'conflicting'; index: number }
-  | { status: 'absent'; hasUnexplainedCount: boolean };
+  | { status: 'absent' };
 
 type TokenSelector = (...roles: QuantityRole[]) => NumberToken[];
 
@@ -17,10 +18,13 @@ const NOTHING_ALLOTTED = new RegExp(
     '(?:결과|여부|수량) ?:? ?(?:미배정|낙첨|미당첨)(?![ 가-힣(:]|\\.\\.|$)',
     ': ?(?:미배정|낙첨|미당첨)$',
     '배정[을이]? ?(?:받지|되지) ?(?:못했|못하였|못하셨|않았|않으셨)',
-    '배정(?:된|받은|받으신)? ?(?:주식|공모주|수량|물량|내역)?[이은가는]? ?:? ?없(?:습|어요|음)',
+    '배정(?:된|받은|받으신)? ?(?:주식|공모주|수량|물량|내역)?[이은가는]? ?:? ?없(?:습|어[요서 ]|음)',
     '(?:낙첨|탈락)(?:되었|되셨|됐|하셨|했)',
   ].join('|'),
 );
+
+/** Limits a statement that nothing was allotted to one part, some customers, or the present. */
+const QUALIFIED_ZERO = /아직|비례|일부|경우|으나 균등|균등 ?배정[은는]/;
 
 /** The same label twice means a second stock or account, even when the values are equal. */
 function hasRepeatedLabel(tokens: NumberToken[]): boolean {
@@ -59,9 +63,9 @@ export function readAllottedQuantity(text: string): QuantityReading {
   const zeroStatementIndex = text.search(NOTHING_ALLOTTED);
 
   if (tokens.length === 0) {
-    const hasUnexplainedCount = tokensByRole.has('unexplained');
-    if (zeroStatementIndex === -1) return { status: 'absent', hasUnexplainedCount };
-    if (hasUnexplainedCount) return { status: 'conflicting', index: zeroStatementIndex };
+    if (zeroStatementIndex === -1) return { status: 'absent' };
+    if (tokensByRole.has('unexplained') || QUALIFIED_ZERO.test(extractStatement(text, zeroStatementIndex)))
+      return { status: 'conflicting', index: zeroStatementIndex };
     return { status: 'read', quantity: 0, index: zeroStatementIndex };
   }
 

@@ -2,7 +2,7 @@ const ACCOUNT_CANDIDATE = /[\d*][\d*-]{5,24}(?![\d*.-])/g;
 const ACCOUNT_LABEL = /계좌(?: ?번호)?[\]) ]{0,2}[:(]? ?$/;
 const BANK_ACCOUNT_LABEL = /(?:환불|이체|입금|출금|가상) ?계좌|은행|뱅크 ?$/;
 const PHONE_NUMBER = /^01\d-[\d*]{3,4}-[\d*]{4}$/;
-const ORDER_NUMBER = /(?<!원)주문 ?(?:번호|No\.?)[\] :#]{0,4}(\d{1,20})|체결 ?\((\d{4,20})\)/i;
+const ORDER_NUMBER = /(?<!원)주문 ?(?:번호|No\.?)[\] :#]{0,4}(\d{1,20})(?!\d|\.\.)|체결 ?\((\d{4,20})\)/i;
 const LABEL_LENGTH = 16;
 const VISIBLE_DIGIT_COUNT = 4;
 

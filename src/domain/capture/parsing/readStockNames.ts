@@ -5,7 +5,7 @@ const NAME_LABEL =
   /(?<![가-힣]|(?:다음|추천|관심|예정) (?:청약 |공모 )?)(?:(?:청약|공모주?|배정|매도|체결|주문|대상)?종목(?:명|이름)?|(?:공모주|회사|기업|상품|주식)명|발행(?:회사|사))(?:\([가-힣]{2,4}\))?(?:\]? ?[:=]|\]| -|(?<=명)\s)\s?/g;
 /** A separator, the next field's label, or a quantity. */
 const NAME_END =
-  /[\n/|;■▶●○•*※]|, | [·-] |[ (,](?:총 ?|최종 ?)?(?:공모|청약|배정|균등|비례|환불|매도|매매|체결|주문|수량|계좌|종목코드)|[ (]\d[\d,]{0,12}주| [가-힣]{2,8} ?:/;
+  /[\n/|;■▶●○•*※]|, | [·-] |[ (,[](?:총 ?|최종 ?)?(?:공모|청약|배정|균등|비례|환불|매도|매매|체결|주문|수량|계좌|종목코드)|[ (]\d[\d,]{0,12}주| [가-힣]{2,8} ?:/;
 
 const MAX_NAME_WORD_COUNT = 4;
 const PHRASE_SEPARATOR = /[^가-힣A-Za-z\d&(). -]|\((?![가-힣\d]?우)|\)|\.(?![A-Za-z.])| - /;
@@ -26,7 +26,7 @@ export interface LabelledName {
 export function readLabelledNames(text: string): LabelledName[] {
   return Array.from(text.matchAll(NAME_LABEL)).flatMap(({ 0: label, index }) => {
     const start = index + label.length;
-    const [value = ''] = text.slice(start, start + MAX_NAME_LENGTH).split(NAME_END, 1);
+    const [value = ''] = removeNameAnnotations(text.slice(start, start + MAX_NAME_LENGTH)).split(NAME_END, 1);
     const [name = ''] = value.split('..', 1);
     return normalizeStockName(name) === '' ? [] : [{ name: name.trim(), isCutOff: name !== value }];
   });

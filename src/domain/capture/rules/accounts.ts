@@ -26,3 +26,17 @@ export function listAccountHolderIds(allocations: Allocation[], message: Account
     ),
   );
 }
+
+/** Returns those of `stockAllocations` that the message's account does not rule out. */
+export function selectAccountAllocations(
+  allocations: Allocation[],
+  message: AccountFields,
+  stockAllocations: Allocation[],
+): Allocation[] {
+  const holderIds = listAccountHolderIds(allocations, message);
+  return stockAllocations.filter(
+    (allocation) =>
+      !hasDifferentAccount(allocation, message) &&
+      (holderIds.length === 0 || holderIds.includes(allocation.holderId)),
+  );
+}

@@ -28,7 +28,7 @@ function toStoredCapture(
     reason: decision.reason,
     rawText,
     offeringId: message.offeringId,
-    parsedName: message.stockName,
+    parsedName: decision.heldStockName ?? message.stockName,
     parsedBrokerage: message.brokerage,
     parsedQuantity: message.quantity,
     parsedUnitPrice: message.unitPrice,

@@ -1,7 +1,12 @@
 import type { Allocation } from '../../allocation';
 import type { PersonalData } from '../../personalData';
 import type { AllocationResult } from '../classification';
-import { hasDifferentAccount, listAccountHolderIds, listHolderIds } from './accounts';
+import {
+  hasDifferentAccount,
+  listAccountHolderIds,
+  listHolderIds,
+  selectAccountAllocations,
+} from './accounts';
 import type { Decision } from './decision';
 
 /** Returns the holders to whom the message could belong. It is empty for an account that nobody is known to hold. */
@@ -41,7 +46,7 @@ function decideZeroAllocation(
   message: AllocationResult,
   stockAllocations: Allocation[],
 ): Decision {
-  if (stockAllocations.some((allocation) => !hasDifferentAccount(allocation, message))) {
+  if (selectAccountAllocations(data.allocations, message, stockAllocations).length > 0) {
     return { action: 'requestReview', reason: 'quantityMismatch' };
   }
   const hasNotice = data.notices.some(

@@ -3,7 +3,7 @@ import type { KstDate } from '../../kst';
 import type { PersonalData } from '../../personalData';
 import { getSoldQuantity, type Sale } from '../../sale';
 import type { ReviewRequest, SaleExecution, UnknownStockSale } from '../classification';
-import { hasDifferentAccount, listAccountHolderIds } from './accounts';
+import { selectAccountAllocations } from './accounts';
 import { countNewShares } from './countNewShares';
 import type { Decision } from './decision';
 
@@ -16,29 +16,19 @@ interface SaleContext {
   isRepeatedText: boolean;
 }
 
-function findSoldAllocation(
-  message: SaleExecution,
-  { data, stockAllocations }: SaleContext,
-): Allocation | undefined {
-  const holderIds = listAccountHolderIds(data.allocations, message);
-  const candidates = stockAllocations.filter(
-    (allocation) =>
-      !hasDifferentAccount(allocation, message) &&
-      (holderIds.length === 0 || holderIds.includes(allocation.holderId)),
-  );
-  return candidates.length === 1 ? candidates[0] : undefined;
-}
-
 /** A larger manual sale at the same price can be the sum of several executions. */
 function repeatsManualSale({ quantity, unitPrice }: SaleExecution, sale: Sale): boolean {
   if (sale.source !== 'manual' || sale.orderNumber !== null) return false;
   return sale.quantity === quantity || (sale.unitPrice === unitPrice && sale.quantity > quantity);
 }
 
-function decideExecution(message: SaleExecution, context: SaleContext): Decision {
-  const { data, date } = context;
-  const allocation = findSoldAllocation(message, context);
-  if (!allocation) return { action: 'requestReview', reason: 'unknownHolder' };
+function decideExecution(message: SaleExecution, { data, stockAllocations, date }: SaleContext): Decision {
+  const [allocation, secondAllocation] = selectAccountAllocations(
+    data.allocations,
+    message,
+    stockAllocations,
+  );
+  if (!allocation || secondAllocation) return { action: 'requestReview', reason: 'unknownHolder' };
 
   const sameDaySales = data.sales.filter((sale) => sale.allocationId === allocation.id && sale.date === date);
   if (sameDaySales.some((sale) => repeatsManualSale(message, sale))) {
@@ -71,8 +61,8 @@ export function decideSale(message: SaleMessage, context: SaleContext): Decision
   const { data, stockAllocations } = context;
   const decision = decideHeldStock(message, context);
   if (decision.action !== 'requestReview' || decision.reason === 'repeatsManualSale') return decision;
-  const hasRemainingShares = stockAllocations.some(
+  const heldAllocation = stockAllocations.find(
     ({ id, quantity }) => getSoldQuantity(data.sales, id) < quantity,
   );
-  return hasRemainingShares ? decision : { action: 'ignore' };
+  return heldAllocation ? { ...decision, heldStockName: heldAllocation.nameText } : { action: 'ignore' };
 }

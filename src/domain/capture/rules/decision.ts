@@ -6,7 +6,7 @@ import type { AllocationResult, SaleExecution } from '../classification';
 export type Decision =
   | { action: 'ignore' }
   | { action: 'keepRecords' }
-  | { action: 'requestReview'; reason: ReviewReason }
+  | { action: 'requestReview'; reason: ReviewReason; heldStockName?: string }
   | { action: 'addAllocation'; message: AllocationResult; holderId: string | null }
   | { action: 'updateAllocation'; allocation: Allocation }
   | { action: 'addZeroNotice'; message: AllocationResult }
