@@ -97,6 +97,7 @@ describe('a sale of a held allocation', () => {
       'unknownHolder',
       { allocations: [buildAllocation(), buildAllocation({ id: 'a_2', holderId: 'h_1' })], sales: [] },
     ],
+    ['ambiguous', { sales: [buildSale({ quantity: 5, date: '2026-09-09', source: 'auto' })] }],
     ['exceedsHolding', { sales: [buildSale({ quantity: 8, source: 'auto' })] }],
     [
       'repeatsManualSale',

@@ -19,6 +19,8 @@ const EXECUTED_QUANTITY_FIELD = /(?<!미)체결 ?(?:수량|주수|량)/;
 const EXECUTED_ORDER = /체결이? ?(?:되었|됐|완료)|(?:주문|전량|일부|부분) ?체결/;
 const NOT_ORDINARY_SALE =
   /(?:정정|취소)(?![/·]|[가는할]? ?(?:불가|수 없)| ?수량 ?:? ?0)|착오|오류|무효|모의|예시|테스트|대주 ?매도|공매도/;
+/** A settlement notice or a daily report restates an execution that had its own message. */
+const EARLIER_EXECUTION = /결제 ?(?:안내|알림|완료)|전일(?! ?대비)|어제|[일주월]간|입금(?:되었|됐)/;
 /** Without one of these, `2주를 40,000원에 팔았어요` can state either the unit price or the total. */
 const UNIT_PRICE_WORDING = /체결|주당|단가|가격|(?:매도|판매)가 ?[:\d]/;
 const FOREIGN_CURRENCY = /\b(?:USD|JPY|HKD|CNY|EUR)\b|[$¥€]|\d ?(?:달러|위안)/;
@@ -55,6 +57,7 @@ function findReviewReason(
   if (
     hasSeveralExecutions ||
     NOT_ORDINARY_SALE.test(text) ||
+    EARLIER_EXECUTION.test(statement) ||
     contradictsAmount(content, getCommonValue(amountTokens))
   ) {
     return 'ambiguous';

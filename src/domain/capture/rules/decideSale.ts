@@ -30,7 +30,13 @@ function decideExecution(message: SaleExecution, { data, stockAllocations, date 
   );
   if (!allocation || secondAllocation) return { action: 'requestReview', reason: 'unknownHolder' };
 
-  const sameDaySales = data.sales.filter((sale) => sale.allocationId === allocation.id && sale.date === date);
+  const sales = data.sales.filter(({ allocationId }) => allocationId === allocation.id);
+  const mayRestateEarlierSale = sales.some(
+    (sale) => sale.date < date && sale.quantity === message.quantity && sale.unitPrice === message.unitPrice,
+  );
+  if (mayRestateEarlierSale) return { action: 'requestReview', reason: 'ambiguous' };
+
+  const sameDaySales = sales.filter((sale) => sale.date === date);
   if (sameDaySales.some((sale) => repeatsManualSale(message, sale))) {
     return { action: 'requestReview', reason: 'repeatsManualSale' };
   }
@@ -39,7 +45,7 @@ function decideExecution(message: SaleExecution, { data, stockAllocations, date 
   const quantity = countNewShares(message, orderSales);
   if (quantity === null) return { action: 'requestReview', reason: 'ambiguous' };
   if (quantity === 0) return { action: 'keepRecords' };
-  if (getSoldQuantity(data.sales, allocation.id) + quantity > allocation.quantity) {
+  if (getSoldQuantity(sales, allocation.id) + quantity > allocation.quantity) {
     return { action: 'requestReview', reason: 'exceedsHolding' };
   }
   return { action: 'addSale', message, allocationId: allocation.id, quantity };
