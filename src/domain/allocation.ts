@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import type { OfferingIndex } from './offering';
 import { leadMinutesSchema } from './settings';
 
 export const MAX_QUANTITY = 1_000_000;
@@ -57,4 +58,16 @@ export function getStockKey({ offeringId, nameText }: Pick<Allocation, 'offering
 /** At most one allocation may have each key. */
 export function getUniquenessKey(allocation: AllocationIdentity): string {
   return `${getStockKey(allocation)}\n${allocation.brokerage}\n${allocation.holderId}`;
+}
+
+/** Returns the price that the user entered, or else the catalogue's. Null means unknown. */
+export function getOfferPrice(
+  { offerPrice, offeringId }: Allocation,
+  offeringIndex: OfferingIndex,
+): number | null {
+  return offerPrice ?? offeringIndex.get(offeringId)?.finalPrice ?? null;
+}
+
+export function getStockName({ offeringId, nameText }: Allocation, offeringIndex: OfferingIndex): string {
+  return offeringIndex.get(offeringId)?.name ?? nameText;
 }

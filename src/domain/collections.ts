@@ -30,3 +30,15 @@ export function upsertById<Item extends { id: string }>(records: Item[], record:
   const exists = records.some(({ id }) => id === record.id);
   return exists ? records.map((other) => (other.id === record.id ? record : other)) : [...records, record];
 }
+
+/** Caches `compute` for as long as its argument, which must be immutable, stays in memory. */
+export function memoizeByReference<Input extends object, Output extends object>(
+  compute: (input: Input) => Output,
+): (input: Input) => Output {
+  const cache = new WeakMap<Input, Output>();
+  return (input) => {
+    const output = cache.get(input) ?? compute(input);
+    cache.set(input, output);
+    return output;
+  };
+}

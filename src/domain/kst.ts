@@ -1,6 +1,8 @@
 import { TZDate } from '@date-fns/tz';
+import { addMonths } from 'date-fns/addMonths';
 import { millisecondsInDay } from 'date-fns/constants';
 import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
 
 /** A calendar date in Korea, as `yyyy-MM-dd`. Such strings sort chronologically. */
 export type KstDate = string;
@@ -30,4 +32,18 @@ export function countDaysBetween(startDate: KstDate, endDate: KstDate): number {
 
 export function addDays(date: KstDate, dayCount: number): KstDate {
   return new Date(Date.parse(date) + dayCount * millisecondsInDay).toISOString().slice(0, 10);
+}
+
+/** Returns the `yyyy-MM` of `date`. */
+export function getMonth(date: KstDate): string {
+  return date.slice(0, 7);
+}
+
+/** `month` and the result are `yyyy-MM`. */
+export function shiftMonth(month: string, monthCount: number): string {
+  return lightFormat(addMonths(parseISO(month), monthCount), 'yyyy-MM');
+}
+
+export function getYear(dateOrMonth: string): string {
+  return dateOrMonth.slice(0, 4);
 }

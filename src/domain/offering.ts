@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { memoizeByReference } from './collections';
 import { toInstant, type KstDate } from './kst';
 
 export const SUBSCRIPTION_CLOSING_TIME = '16:00';
@@ -34,15 +35,9 @@ export type Market = Offering['market'];
 /** Accepts a null key, so that a free-text allocation's offeringId can be looked up directly. */
 export type OfferingIndex = ReadonlyMap<string | null, Offering>;
 
-const offeringIndexCache = new WeakMap<Offering[], OfferingIndex>();
-
-/** Returns the offerings by id. The index is built once for each array. */
-export function getOfferingIndex(offerings: Offering[]): OfferingIndex {
-  const index =
-    offeringIndexCache.get(offerings) ?? new Map(offerings.map((offering) => [offering.id, offering]));
-  offeringIndexCache.set(offerings, index);
-  return index;
-}
+export const getOfferingIndex = memoizeByReference(
+  (offerings: Offering[]): OfferingIndex => new Map(offerings.map((offering) => [offering.id, offering])),
+);
 
 /** Returns null when the listing is not scheduled or the offering is withdrawn. */
 export function getListingDate(offering: Offering | undefined): KstDate | null {

@@ -6,6 +6,7 @@ import { createTaskQueue } from '@/lib/createTaskQueue';
 export const MAX_VALUE_BYTES = 2_000_000;
 
 export class StorageLimitError extends Error {}
+export class StorageWriteError extends Error {}
 
 export interface KeyValueStorage {
   getItem: (key: string) => Promise<string | null>;
@@ -79,7 +80,9 @@ export function createPersistedStore<Data>(
     if (byteCount > MAX_VALUE_BYTES) {
       throw new StorageLimitError(`${key} would be ${byteCount} bytes; the limit is ${MAX_VALUE_BYTES}`);
     }
-    await storage.setItem(key, text);
+    await storage.setItem(key, text).catch((cause: unknown) => {
+      throw new StorageWriteError(`${key} could not be written`, { cause });
+    });
     state.setState({ status: 'ready', data });
   }
 

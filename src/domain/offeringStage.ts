@@ -1,0 +1,56 @@
+import { compareStrings, groupBy } from './collections';
+import type { KstDate } from './kst';
+import type { Offering } from './offering';
+
+export type OfferingStage = 'open' | 'upcoming' | 'awaitingListing' | 'listed' | 'withdrawn';
+
+export interface OfferingSection {
+  stage: OfferingStage;
+  offerings: Offering[];
+}
+
+/** An offering counts as awaiting its listing until the end of the listing day. */
+export function getOfferingStage(
+  { status, subStart, subEnd, listingDate }: Offering,
+  today: KstDate,
+): OfferingStage {
+  if (status === 'withdrawn') return 'withdrawn';
+  if (today < subStart) return 'upcoming';
+  if (today <= subEnd) return 'open';
+  return listingDate !== null && listingDate < today ? 'listed' : 'awaitingListing';
+}
+
+// Sorts an unknown listing date after every known one.
+const MAX_DATE = '9999-12-31';
+
+function compareListingDates(left: Offering, right: Offering): number {
+  return compareStrings(left.listingDate ?? MAX_DATE, right.listingDate ?? MAX_DATE);
+}
+
+const COMPARATORS: Record<OfferingStage, (left: Offering, right: Offering) => number> = {
+  open: (left, right) => compareStrings(left.subEnd, right.subEnd),
+  upcoming: (left, right) => compareStrings(left.subStart, right.subStart),
+  awaitingListing: (left, right) =>
+    compareListingDates(left, right) || compareStrings(right.subEnd, left.subEnd),
+  listed: (left, right) => compareListingDates(right, left),
+  withdrawn: (left, right) => compareStrings(right.subStart, left.subStart),
+};
+
+/** Returns the non-empty sections in the order of `stages`. In each, the offering nearest to today is first. */
+export function groupOfferingsByStage(
+  offerings: Offering[],
+  stages: readonly OfferingStage[],
+  today: KstDate,
+): OfferingSection[] {
+  const offeringsByStage = groupBy(offerings, (offering) => getOfferingStage(offering, today));
+  return stages.flatMap((stage) => {
+    const stageOfferings = offeringsByStage.get(stage);
+    return stageOfferings ? [{ stage, offerings: stageOfferings.sort(COMPARATORS[stage]) }] : [];
+  });
+}
+
+/** Orders offerings by how likely a new allocation belongs to them: recently closed subscriptions first. */
+export function sortOfferingsForPicker(offerings: Offering[], today: KstDate): Offering[] {
+  const stages = ['awaitingListing', 'open', 'listed', 'upcoming', 'withdrawn'] as const;
+  return groupOfferingsByStage(offerings, stages, today).flatMap((section) => section.offerings);
+}
