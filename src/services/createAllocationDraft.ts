@@ -1,0 +1,52 @@
+import type { Allocation } from '@/domain/allocation';
+import type { AllocationFormValues } from '@/domain/allocationForm';
+import { findUnmatchedCapture, type UnmatchedCapture } from '@/domain/capture/capturedMessage';
+import { getOfferingIndex } from '@/domain/offering';
+import type { AppContext } from './appContext';
+
+export type AllocationDraftSource = { allocationId?: string; offeringId?: string; captureId?: string };
+
+export interface AllocationDraft {
+  allocationId: string;
+  values: AllocationFormValues;
+  original?: Allocation;
+  capture?: UnmatchedCapture;
+}
+
+/** Returns the form's initial state, or null when `source` names a record that does not exist. */
+export function createAllocationDraft(
+  context: AppContext,
+  source: AllocationDraftSource,
+): AllocationDraft | null {
+  const { allocations, captures, settings } = context.personalStore.state.getState().data;
+
+  if (source.allocationId !== undefined) {
+    const original = allocations.find(({ id }) => id === source.allocationId);
+    if (!original) return null;
+    const { id, offeringId, nameText, brokerage, holderId, quantity, alertLeadMinutes, memo } = original;
+    const stock = { offeringId, nameText };
+    const values = {
+      stock,
+      brokerage,
+      holderId,
+      quantity: String(quantity),
+      alertLeadMinutes,
+      memo: memo ?? '',
+    };
+    return { allocationId: id, values, original };
+  }
+
+  const capture = findUnmatchedCapture(captures, source.captureId);
+  if (source.captureId !== undefined && !capture) return null;
+  const offeringIndex = getOfferingIndex(context.catalogueStore.state.getState().data.offerings);
+  const offering = offeringIndex.get(capture?.offeringId ?? source.offeringId ?? null);
+  const values = {
+    stock: { offeringId: offering?.id ?? null, nameText: offering?.name ?? capture?.parsedName ?? '' },
+    brokerage: capture?.parsedBrokerage ?? '',
+    holderId: null,
+    quantity: String(capture?.parsedQuantity ?? ''),
+    alertLeadMinutes: settings.defaultLeadMinutes,
+    memo: '',
+  };
+  return { allocationId: context.cryptoProvider.generateId(), values, capture };
+}

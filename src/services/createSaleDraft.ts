@@ -1,0 +1,89 @@
+import { getStockKey } from '@/domain/allocation';
+import { listHoldings, type Holding } from '@/domain/allocationGroups';
+import { findUnmatchedCapture, type UnmatchedCapture } from '@/domain/capture/capturedMessage';
+import { toKstDate } from '@/domain/kst';
+import { getOfferingIndex, type OfferingIndex } from '@/domain/offering';
+import { calculateSaleTax, type Sale } from '@/domain/sale';
+import { getAllocationValues, type SaleFormValues } from '@/domain/saleForm';
+import type { AppContext } from './appContext';
+
+export type SaleDraftSource = { saleId?: string; allocationId?: string; captureId?: string };
+
+interface DraftContent {
+  values: SaleFormValues;
+  /** The holdings that the user can choose from. Their remaining quantities exclude this sale. */
+  candidates: Holding[];
+}
+
+export interface SaleDraft extends DraftContent {
+  saleId: string;
+  original?: Sale;
+  capture?: UnmatchedCapture;
+}
+
+function draftFromAllocation(
+  holdings: Holding[],
+  allocationId: string | undefined,
+  original: Sale | undefined,
+  offeringIndex: OfferingIndex,
+): DraftContent | null {
+  const holding = holdings.find(({ allocation }) => allocation.id === allocationId);
+  if (!holding) return null;
+  const market = offeringIndex.get(holding.allocation.offeringId)?.market;
+  const hasCustomTax = original && original.tax !== calculateSaleTax(original, market);
+  return {
+    candidates: holdings.filter(
+      ({ allocation }) => getStockKey(allocation) === getStockKey(holding.allocation),
+    ),
+    values: {
+      ...getAllocationValues(holding.allocation, offeringIndex),
+      date: original?.date ?? toKstDate(new Date()),
+      quantity: String(original?.quantity ?? holding.remainingQuantity),
+      unitPrice: String(original?.unitPrice ?? ''),
+      commission: String(original?.commission ?? ''),
+      tax: hasCustomTax ? String(original.tax) : null,
+    },
+  };
+}
+
+function draftFromCapture(
+  holdings: Holding[],
+  capture: UnmatchedCapture,
+  offeringIndex: OfferingIndex,
+): DraftContent {
+  const offeringHoldings = holdings.filter(
+    ({ allocation }) => capture.offeringId !== null && allocation.offeringId === capture.offeringId,
+  );
+  const soleHolding = offeringHoldings.length === 1 ? offeringHoldings[0] : undefined;
+  return {
+    candidates:
+      offeringHoldings.length > 0
+        ? offeringHoldings
+        : holdings.filter(({ remainingQuantity }) => remainingQuantity > 0),
+    values: {
+      ...getAllocationValues(soleHolding?.allocation, offeringIndex),
+      date: toKstDate(new Date(capture.receivedAt)),
+      quantity: String(capture.parsedQuantity ?? ''),
+      unitPrice: String(capture.parsedUnitPrice ?? ''),
+      commission: '',
+      tax: null,
+    },
+  };
+}
+
+/** Returns the form's initial state, or null when `source` names a record that does not exist. */
+export function createSaleDraft(context: AppContext, source: SaleDraftSource): SaleDraft | null {
+  const { allocations, sales, captures } = context.personalStore.state.getState().data;
+  const offeringIndex = getOfferingIndex(context.catalogueStore.state.getState().data.offerings);
+  const original = sales.find(({ id }) => id === source.saleId);
+  const capture = findUnmatchedCapture(captures, source.captureId);
+  const otherSales = sales.filter((sale) => sale !== original);
+  const holdings = listHoldings(allocations, otherSales, offeringIndex);
+
+  const content = capture
+    ? draftFromCapture(holdings, capture, offeringIndex)
+    : draftFromAllocation(holdings, original?.allocationId ?? source.allocationId, original, offeringIndex);
+  return (
+    content && { ...content, saleId: original?.id ?? context.cryptoProvider.generateId(), original, capture }
+  );
+}
