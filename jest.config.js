@@ -20,6 +20,8 @@ const sharedConfig = {
   ],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
+    // Metro bundles this package's sources, which patches/ changes; Jest would load its compiled copy.
+    '^react-native-element-dropdown$': '<rootDir>/node_modules/react-native-element-dropdown/src',
     '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },
 };

@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { useTheme } from '@/hooks/useTheme';
+import { withOpacity, type ColorToken } from '@/lib/theme';
+
+export function TintedView({
+  color,
+  ...viewProps
+}: Omit<ViewProps, 'style'> & { color: ColorToken }): ReactNode {
+  const { colors } = useTheme();
+  return <View style={{ backgroundColor: withOpacity(colors[color], 0.1) }} {...viewProps} />;
+}
