@@ -42,7 +42,8 @@ const config: ExpoConfig = {
     ['expo-notifications', { icon: './assets/images/notification-icon.png', color: ACCENT_COLOR }],
     'expo-background-task',
     ['expo-localization', { supportedLocales: ['ko', 'en'] }],
-    'expo-router',
+    // The generated sitemap route would be reachable before the disclaimer.
+    ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',
       {

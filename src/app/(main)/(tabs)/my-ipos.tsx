@@ -1,0 +1,1 @@
+export { MyIposScreen as default } from '@/components/features/allocations/MyIposScreen';

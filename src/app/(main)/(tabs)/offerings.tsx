@@ -1,0 +1,1 @@
+export { OfferingsScreen as default } from '@/components/features/offerings/OfferingsScreen';

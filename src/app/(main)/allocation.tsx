@@ -1,0 +1,1 @@
+export { AllocationFormScreen as default } from '@/components/features/allocations/AllocationFormScreen';

@@ -1,0 +1,1 @@
+export { SaleFormScreen as default } from '@/components/features/returns/SaleFormScreen';
