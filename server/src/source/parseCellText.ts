@@ -4,7 +4,7 @@
 const DATE_PATTERNS = [/^(\d{4})[-./년](\d{1,2})[-./월](\d{1,2})[.일]?$/, /^(\d{4})(\d{2})(\d{2})$/];
 const WEEKDAY_SUFFIX = /(\([월화수목금토일]\)|[월화수목금토일]요일)$/;
 const MIDNIGHT_SUFFIX = /[ T](0?0:00(:00(\.0+)?)?(Z|\+09:00)?|오전 12:00(:00)?)$/;
-const TIME_PATTERN = /^(오전|오후)?(\d{1,2})(?::(\d{2})(?::00)?|시(?:(\d{1,2})분)?)(AM|PM)?$/;
+const TIME_PATTERN = /^(오전|오후)?(\d{1,2})[:시](\d{1,2})?(?::00|분)?(AM|PM)?$/;
 // A comma must separate thousands: "812,4" is not 8124.
 const NUMBER_PATTERN = /^(\d+|[1-9]\d{0,2}(,\d{3})+)(\.\d+)?$/;
 // "12.000" is 12 or 12,000, depending on the locale.
@@ -41,9 +41,17 @@ function removeUnit(text: string, unitPattern: RegExp): string {
   return text.normalize('NFKC').replace(unitPattern, '').trim();
 }
 
+/** True for 1.10593E+03. False for 2.23E+06, from which a spreadsheet has dropped integer digits. */
+function isExactExponentForm(text: string): boolean {
+  const [, fraction, exponent] = /^\d\.(\d+)E\+(\d+)$/i.exec(text) ?? [];
+  return fraction !== undefined && fraction.length >= Number(exponent);
+}
+
 export function parseDecimal(text: string, unitPattern: RegExp): number | string {
   const digits = removeUnit(text, unitPattern);
-  return NUMBER_PATTERN.test(digits) ? Number(digits.replaceAll(',', '')) : text;
+  return NUMBER_PATTERN.test(digits) || isExactExponentForm(digits)
+    ? Number(digits.replaceAll(',', ''))
+    : text;
 }
 
 export function parseInteger(text: string, unitPattern: RegExp): number | string {
@@ -52,10 +60,11 @@ export function parseInteger(text: string, unitPattern: RegExp): number | string
     : parseDecimal(text, unitPattern);
 }
 
-/** Restores the leading zeros that a spreadsheet drops, and removes the '0123 or ="0123" that keeps them. */
+/** Undoes a spreadsheet's number formatting, and removes the '0123 or ="0123" quoting that prevents it. */
 export function parseCode(text: string, length: number): string {
   const code = normalizeToken(text).replace(/^'|^="|"$/g, '');
-  return /^\d+$/.test(code) ? code.padStart(length, '0') : code;
+  if (!NUMBER_PATTERN.test(code)) return code;
+  return code.replace(/,|\.0+$/g, '').padStart(length, '0');
 }
 
 export function parseList(text: string, separatorPattern: RegExp): string[] {

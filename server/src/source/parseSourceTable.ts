@@ -8,6 +8,7 @@ const MAX_HEADER_ROW_NUMBER = 30;
 // A title row can contain a header word or two by chance.
 const MIN_KNOWN_HEADER_COUNT = 3;
 const MAX_JSON_KEY_COUNT = 200;
+const MAX_ROW_COUNT = 20_000;
 
 const CSV_OPTIONS = {
   record_delimiter: ['\r\n', '\n', '\r'],
@@ -21,6 +22,11 @@ const JSON_START_PATTERN = /^\s*(\{|\[\s*(\{|\]|$))/;
 const HTML_START_PATTERN = /^\s*<(!doctype|html)/i;
 
 const jsonSourceSchema = z.array(z.record(z.string(), z.unknown()));
+
+function assertRowCountWithinLimit(rows: unknown[]): void {
+  if (rows.length > MAX_ROW_COUNT)
+    throw new Error(`it has more than ${MAX_ROW_COUNT} rows, counting empty ones`);
+}
 
 function isHeaderRow(cells: string[]): boolean {
   return cells.filter(findField).length >= MIN_KNOWN_HEADER_COUNT;
@@ -40,14 +46,17 @@ function parseCsvTable(text: string): SourceTable {
       `none of the first ${MAX_HEADER_ROW_NUMBER} rows is a header with the columns ${REQUIRED_FIELDS.join(', ')}`,
     );
   }
-  const rows = parse(text, { ...CSV_OPTIONS, delimiter });
+  const rows = parse(text, { ...CSV_OPTIONS, delimiter, to: MAX_ROW_COUNT + 1 });
+  assertRowCountWithinLimit(rows);
   const headerIndex = rows.findIndex(isHeaderRow);
   const records = rows.map((cells, index) => ({ rowNumber: index + 1, cells }));
   return { headers: rows[headerIndex] ?? [], records: records.slice(headerIndex + 1) };
 }
 
 function parseJsonTable(text: string): SourceTable {
-  const result = jsonSourceSchema.safeParse([JSON.parse(text)].flat());
+  const items: unknown[] = [JSON.parse(text)].flat();
+  assertRowCountWithinLimit(items);
+  const result = jsonSourceSchema.safeParse(items);
   if (!result.success) throw new Error('expected an offering object or an array of them');
   const headers = [...new Set(result.data.flatMap((item) => Object.keys(item)))];
   if (headers.length > MAX_JSON_KEY_COUNT) {

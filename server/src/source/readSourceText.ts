@@ -38,7 +38,7 @@ async function readSourceBytes(location: string): Promise<Buffer> {
 export async function readSourceText(location: string): Promise<string> {
   try {
     const bytes = await readSourceBytes(location);
-    const { encoding, mimeType } = detect(bytes, { detectEncodings: ['utf-8', 'utf-16', 'cp949'] });
+    const { encoding, mimeType } = detect(bytes, { detectEncodings: ['ascii', 'utf-8', 'utf-16', 'cp949'] });
     if (!encoding) throw new Error(`it is ${mimeType}, not UTF-8 or CP949 text; save the sheet as CSV`);
     return iconv.decode(bytes, encoding);
   } catch (error) {

@@ -28,13 +28,16 @@ const STATUS_NAMES = new Map([
   ['상장철회', 'withdrawn'],
 ]);
 
+const NON_TEXT_PATTERN = /(?!\s)[\p{Control}\p{Surrogate}\uFFFD]/u;
+
 function parseMarket(text: string): string {
   const token = normalizeToken(text).replace(/시장$/, '');
   return MARKET_NAMES.get(token) ?? token;
 }
 
 function parseStatus(text: string): string {
-  return STATUS_NAMES.get(normalizeToken(text)) ?? text.toLowerCase();
+  const token = normalizeToken(text);
+  return STATUS_NAMES.get(token) ?? token.toLowerCase();
 }
 
 /** Converts a text cell with `parseText` before `schema` validates it. Other JSON values pass directly. */
@@ -49,7 +52,7 @@ function createTextSchema(maxLength: number): z.ZodString {
     .normalize('NFC')
     .min(1)
     .max(maxLength)
-    .regex(/^[^\0\uFFFD\p{Surrogate}]*$/u, 'contains bytes that are not text; save the file as UTF-8');
+    .refine((text) => !NON_TEXT_PATTERN.test(text), 'contains a control character or undecodable bytes');
 }
 
 function createCodeSchema(length: number, pattern: RegExp): z.ZodType<string | null> {

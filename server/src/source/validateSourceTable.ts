@@ -43,7 +43,7 @@ function mapColumns(headers: string[]): Column[] {
 /** Returns `undefined` for an empty cell, and a JSON number as the text that a CSV cell would hold. */
 function normalizeCell(cell: unknown): unknown {
   if (typeof cell !== 'string' && typeof cell !== 'number') return cell ?? undefined;
-  const text = String(cell).replace(ZERO_WIDTH_PATTERN, '').replaceAll('\r\n', '\n').trim();
+  const text = String(cell).normalize('NFC').replace(ZERO_WIDTH_PATTERN, '').replaceAll('\r\n', '\n').trim();
   return EMPTY_CELL_PATTERN.test(text) ? undefined : text;
 }
 
@@ -57,7 +57,10 @@ function describeIssue(
   const column = columns.find((candidate) => candidate.field === field);
   if (!column) return `row ${rowNumber}: ${issue.message}`;
   const location = `row ${rowNumber}, column ${[column.header, ...nestedPath].join('.')}`;
-  const value = input[column.field];
+  const value = issue.path.reduce<unknown>(
+    (parent, key) => (parent instanceof Object ? Reflect.get(parent, key) : parent),
+    input,
+  );
   return value === undefined
     ? `${location}: a value is required`
     : `${location}, value ${formatValue(value)}: ${issue.message}`;
