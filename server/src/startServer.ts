@@ -30,6 +30,9 @@ export async function startServer(pool: pg.Pool, settings: Settings, logger: Log
     port: (server.address() as AddressInfo).port,
     close: async () => {
       clearInterval(refreshTimer);
+      // close() ends only the idle connections. The others must not stay alive after their response.
+      server.keepAliveTimeout = 1;
+      server.prependListener('request', (_request, response) => response.setHeader('Connection', 'close'));
       await once(server.close(), 'close');
     },
   };
@@ -40,5 +43,6 @@ export async function serveUntilShutdown(pool: pg.Pool, settings: Settings, logg
   const shutdownSignal = waitForShutdownSignal();
   logger.info(`Listening on port ${server.port}`);
   await shutdownSignal;
+  logger.info('Shutting down');
   await server.close();
 }
