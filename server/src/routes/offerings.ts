@@ -27,7 +27,7 @@ export function createOfferingsRouter(cache: CatalogueCache): Router {
     } else if (request.acceptsEncodings('gzip')) {
       response.type('json').set('Content-Encoding', 'gzip').send(body.gzip);
     } else {
-      response.type('json').send(body.json);
+      response.type('json').send(body.getJson());
     }
   });
 

@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { gzipSync } from 'node:zlib';
+import { gunzipSync, gzipSync } from 'node:zlib';
 import { LRUCache } from 'lru-cache';
 import { getAnalysisKey, type StoredAnalysis } from '../repositories/analyses.ts';
 import type { StoredOffering } from '../repositories/offerings.ts';
@@ -7,11 +7,11 @@ import { analysisSchema, type Analysis, type Language } from '../schemas/analysi
 import type { FinancialPeriod } from '../schemas/financialPeriod.ts';
 import { offeringSchema, type Offering } from '../schemas/offering.ts';
 
-const MAX_BODY_CACHE_BYTES = 16 * 1024 * 1024;
+const MAX_BODY_CACHE_BYTES = 24 * 1024 * 1024;
 
 interface EncodedBody {
-  json: Buffer;
   gzip: Buffer;
+  getJson: () => Buffer;
   entityTag: string;
 }
 
@@ -27,7 +27,9 @@ export interface CatalogueSnapshot {
 function encodeBody(catalogueId: string, offerings: Offering[]): EncodedBody {
   const json = Buffer.from(JSON.stringify(offerings));
   const digest = hash('sha256', json).slice(0, 16);
-  return { json, gzip: gzipSync(json), entityTag: `"${catalogueId}-${digest}"` };
+  // Only the compressed form is retained: it is a tenth of the size, and every phone accepts it.
+  const gzip = gzipSync(json);
+  return { gzip, getJson: () => gunzipSync(gzip), entityTag: `"${catalogueId}-${digest}"` };
 }
 
 export function createCatalogueSnapshot(
@@ -50,7 +52,7 @@ export function createCatalogueSnapshot(
 
   const bodiesByImportTime = new LRUCache<number, EncodedBody>({
     maxSize: MAX_BODY_CACHE_BYTES,
-    sizeCalculation: (body) => body.json.length + body.gzip.length,
+    sizeCalculation: (body) => body.gzip.buffer.byteLength,
     memoMethod: (importTime) =>
       encodeBody(
         catalogueId,
