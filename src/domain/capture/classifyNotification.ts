@@ -3,8 +3,9 @@ import type { Offering } from '../offering';
 import type { ReviewReason } from './capturedMessage';
 import type { BrokerageMessage, Classification, MessageFields } from './classification';
 import { isPlausibleSalePrice } from './isPlausibleSalePrice';
-import { MATCH_WINDOW_DAYS, matchOfferings } from './matchOfferings';
+import { listNameKeys, MATCH_WINDOW_DAYS, matchOfferings } from './matchOfferings';
 import { KAKAOTALK_PACKAGE, toRawText, type NotificationContent } from './notificationText';
+import { findUnknownWords } from './parsing/findUnknownWords';
 import type { ParsedMessage } from './parsing/parsedMessage';
 import { parseMessage } from './parsing/parseMessage';
 import { findSenderBrokerage } from './sender';
@@ -29,6 +30,7 @@ function classifyMatchedMessage(message: ParsedMessage, offering: Offering, date
   const { brokerage, quantity, unitPrice, reviewReason } = message;
   if (reviewReason !== null) return requestReview(fields, reviewReason);
   if (brokerage === null || quantity === null) return requestReview(fields, 'missingField');
+  if (findUnknownWords(message, listNameKeys(offering)).length > 0) return requestReview(fields, 'ambiguous');
   if (message.messageType === 'allocation') {
     return { ...fields, kind: quantity === 0 ? 'zeroAllocation' : 'allocation', brokerage, quantity };
   }

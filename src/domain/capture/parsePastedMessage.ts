@@ -1,7 +1,8 @@
 import { findKnownBrokerage } from '../brokerages';
 import { toKstDate } from '../kst';
 import type { Offering } from '../offering';
-import { MATCH_WINDOW_DAYS, matchOfferings } from './matchOfferings';
+import { listNameKeys, MATCH_WINDOW_DAYS, matchOfferings } from './matchOfferings';
+import { findUnknownWords } from './parsing/findUnknownWords';
 import { parseMessage } from './parsing/parseMessage';
 
 export const MAX_PASTE_LENGTH = 5000;
@@ -34,10 +35,11 @@ export function parsePastedMessage(text: string, offerings: Offering[], now: Dat
   // The line break marks a final number without a unit as complete.
   const message = parseMessage(`${text}\n`);
   if (message?.messageType !== 'allocation') return { status: 'unrecognized' };
-  const quantity = message.reviewReason === 'ambiguous' ? null : message.quantity;
+  const offering = findOffering(message.nameKeys, offerings, now);
+  const unknownWords = findUnknownWords(message, offering ? listNameKeys(offering) : message.nameKeys);
+  const quantity = message.reviewReason === 'ambiguous' || unknownWords.length > 0 ? null : message.quantity;
   if (quantity === 0) return { status: 'zeroAllocation' };
 
-  const offering = findOffering(message.nameKeys, offerings, now);
   const brokerage = message.brokerage ?? findKnownBrokerage(FIRST_WORD.exec(text.trim())?.[1] ?? '') ?? null;
   const stockName = offering?.name ?? message.stockName;
   if (stockName === null && brokerage === null && quantity === null) return { status: 'unrecognized' };

@@ -12,7 +12,7 @@ const PERSON_OR_ROOM = /대리|과장|차장|부장|팀장|실장|매니저|교�
 const BRACKETED_TEXT = /(?:^|[\])] ?)[[<【(]([^\n[\]<>【】()]{1,40})(?=[\]>】)])/gm;
 const SELF_INTRODUCTION = /(?:^|\s)([가-힣A-Za-z]{2,12})(?:입니다|에서 (?:안내|알려))/;
 
-function toBrokerage(name: string): string | null {
+export function toBrokerage(name: string): string | null {
   const knownBrokerage = findKnownBrokerage(name);
   if (knownBrokerage) return knownBrokerage;
   if (!UNLISTED_BROKERAGE.test(name) || SECURITY_TYPE.test(name) || PERSON_OR_ROOM.test(name)) return null;

@@ -50,6 +50,30 @@ describe('a sale of a held allocation', () => {
     expect(device.readStoredData().sales).toMatchObject([{ quantity: 2 }, { quantity: 3 }]);
   });
 
+  it('sends a possible running total without an order number to the inbox', async () => {
+    const device = startDevice();
+
+    await device.postMessage('체결통보\n가나바이오\n매도 3주\n평균단가 30,000원');
+    await device.postMessage('체결통보\n가나바이오\n매도 8주\n평균단가 30,100원');
+
+    expect(device.readStoredData()).toMatchObject({
+      sales: [{ quantity: 3 }],
+      captures: [{ status: 'matched' }, { reason: 'ambiguous' }],
+    });
+  });
+
+  it("goes to the inbox while a second account's allocation awaits its holder", async () => {
+    const device = startDevice({ allocations: [buildAllocation({ maskedAccount: '11-***-01' })] });
+
+    await device.postMessage('공모주 배정 안내\n계좌: 22-***-02\n종목명: 가나바이오\n배정수량: 12주');
+    await device.postMessage(SALE_BODY);
+
+    expect(device.readStoredData().captures[1]).toMatchObject({
+      messageType: 'sale',
+      reason: 'unknownHolder',
+    });
+  });
+
   it('ignores a redelivery', async () => {
     const device = startDevice();
 
@@ -125,14 +149,47 @@ describe('a sale of a held allocation', () => {
   });
 });
 
+describe('a sale without an allocation at its brokerage', () => {
+  const provisionalAllocation = '공모주 배정 안내\n종목명: 가나바이오\n잠정 배정수량: 12주';
+
+  it.each([
+    ['a catalogue offering', {}],
+    ['a stock outside the catalogue', { offerings: [] }],
+  ])('joins the allocation of %s in the inbox', async (_description, options) => {
+    const device = startDevice({ allocations: [], ...options });
+
+    await device.postMessage(provisionalAllocation);
+    await device.postMessage(SALE_BODY);
+
+    expect(device.readStoredData().captures).toMatchObject([
+      { messageType: 'allocation' },
+      { messageType: 'sale', parsedName: '가나바이오', parsedQuantity: 5 },
+    ]);
+  });
+
+  it('goes to the inbox when the stock is held at another brokerage', async () => {
+    const device = startDevice({ allocations: [buildAllocation({ brokerage: '교보증권' })] });
+
+    await device.postMessage(SALE_BODY);
+
+    expect(device.readStoredData()).toMatchObject({ sales: [], captures: [{ reason: 'unknownHolder' }] });
+  });
+
+  it('is not stored when the shares at another brokerage are sold', async () => {
+    const device = startDevice({
+      allocations: [buildAllocation({ brokerage: '교보증권' })],
+      sales: [buildSale({ quantity: 12 })],
+    });
+
+    await device.postMessage(SALE_BODY);
+
+    expect(device.storage.writtenKeys).toEqual([]);
+  });
+});
+
 it.each([
   ['another stock', [buildAllocation()], '매도체결 한빛소재 5주 30,000원'],
   ['an offering that was not allotted', [], SALE_BODY],
-  [
-    'an offering that was allotted at another brokerage',
-    [buildAllocation({ brokerage: '교보증권' })],
-    SALE_BODY,
-  ],
   ['an offering that was not allotted, even when it needs review', [], '매도체결 가나바이오 5주 30,0…'],
 ])('does not store a sale of %s', async (_description, allocations, body) => {
   const device = startDevice({ allocations });

@@ -1,13 +1,14 @@
-import type { ReviewReason } from '../capturedMessage';
 import { normalizeStockName } from '../normalizeStockName';
 import { findHeadingBrokerage } from '../sender';
+import { isResultCutOff } from './clauses';
 import { expandTables } from './expandTables';
+import { listCandidateNameKeys } from './findUnknownWords';
 import { normalizeText } from './messageText';
 import { parseAllocation } from './parseAllocation';
 import type { ParsedContent, ParsedMessage } from './parsedMessage';
 import { parseSale } from './parseSale';
 import { readMaskedAccounts, readOrderNumber } from './readIdentifiers';
-import { listCandidateNameKeys, readLabelledNames } from './readStockNames';
+import { readLabelledNames } from './readStockNames';
 
 // Korean law requires this mark at the start of a commercial message.
 const ADVERT_MARK = /[([] ?광고 ?[)\]]/;
@@ -30,19 +31,19 @@ export function parseMessage(rawText: string, senderBrokerage: string | null = n
   const content = parseContent(text, senderBrokerage ?? brokerage);
   if (!content || ADVERT_MARK.test(content.statement)) return null;
 
-  const { statement, ...fields } = content;
   const names = readLabelledNames(text);
   const labelledNameKeys = [...new Set(names.map(({ name }) => normalizeStockName(name)))];
   const accounts = readMaskedAccounts(text);
   const isNameCutOff = names.some(({ isCutOff }) => isCutOff);
 
-  let reviewReason: ReviewReason | null = content.reviewReason;
-  if (isNameCutOff) reviewReason = 'truncated';
+  let { reviewReason } = content;
+  if (isNameCutOff || isResultCutOff(text, content.statement)) reviewReason = 'truncated';
   else if (labelledNameKeys.length > 1 || accounts.length > 1) reviewReason = 'ambiguous';
 
-  const nameKeys = names.length > 0 ? labelledNameKeys : listCandidateNameKeys(statement);
+  const nameKeys = names.length > 0 ? labelledNameKeys : listCandidateNameKeys(content);
   return {
-    ...fields,
+    ...content,
+    text,
     reviewReason,
     stockName: names[0]?.name ?? null,
     // The start of one issuer's name can be the whole name of another.

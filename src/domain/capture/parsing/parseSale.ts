@@ -1,26 +1,23 @@
 import { MAX_QUANTITY } from '../../allocation';
 import { groupBy } from '../../collections';
 import type { ReviewReason } from '../capturedMessage';
+import { endsWithEllipsis } from './clauses';
 import { findNumbers, getCommonValue, mayBeCutOff, type NumberToken } from './findNumbers';
-import { endsWithEllipsis, extractStatement } from './messageText';
+import { extractStatement } from './messageText';
 import type { ParsedContent } from './parsedMessage';
 import { getSaleRole, SALE_OVERRIDES, type SaleRole } from './saleLabels';
 
-/** A label that names both sides, as in `매도/매수 구분`. */
-const BOTH_SIDES_LABEL = /매도 ?[/·]? ?매수|매수 ?[/·]? ?매도/g;
 const SELL = /매도(?![가는]? ?가능|할|하실)|판매|팔았|팔렸/;
 const BUY = /매수(?! ?(?:평균|단가|가|금액))|구매|샀/;
+/** An execution that has happened, unlike `체결되면` or `체결 예정`. */
 const EXECUTION =
   /(?<!미)체결(?![이은]? ?(?:되[지면는]|될|안 ?[되됐]|시 |후|전 |예정|대기|여부|결과는))|(?:판매|매도)[가를]? ?(?:완료|되었|됐|했)|팔았|팔렸/;
 /** The other states of an order: received, rejected, expired, cancelled, amended, unfilled. */
 const NO_EXECUTION =
   /접수|예약|거부|실패|만료|취소|정정|도달|주문[이을]? ?(?:확인|완료|넣|등록|전송)|미체결(?! ?(?:수량|잔량)? ?:? ?\d)|체결[이은]? ?(?:되지|안 ?[되됐])/;
-const EXECUTED_QUANTITY_FIELD = /(?<!미)체결 ?(?:수량|주수|량)/;
-const EXECUTED_ORDER = /체결이? ?(?:되었|됐|완료)|(?:주문|전량|일부|부분) ?체결/;
-const NOT_ORDINARY_SALE =
-  /(?:정정|취소)(?![/·]|[가는할]? ?(?:불가|수 없)| ?수량 ?:? ?0)|착오|오류|무효|모의|예시|테스트|대주 ?매도|공매도/;
-/** A settlement notice or a daily report restates an execution that had its own message. */
-const EARLIER_EXECUTION = /결제 ?(?:안내|알림|완료)|전일(?! ?대비)|어제|[일주월]간|입금(?:되었|됐)/;
+/** Evidence of an execution that outweighs NO_EXECUTION. */
+const EXECUTED_ORDER =
+  /(?<!미)체결 ?(?:수량|주수|량)|체결이? ?(?:되었|됐|완료)|(?:주문|전량|일부|부분) ?체결/;
 /** Without one of these, `2주를 40,000원에 팔았어요` can state either the unit price or the total. */
 const UNIT_PRICE_WORDING = /체결|주당|단가|가격|(?:매도|판매)가 ?[:\d]/;
 const FOREIGN_CURRENCY = /\b(?:USD|JPY|HKD|CNY|EUR)\b|[$¥€]|\d ?(?:달러|위안)/;
@@ -33,42 +30,25 @@ function selectFirstRole(tokensByRole: TokensByRole, roles: (SaleRole | undefine
   return tokensByRole.get(roles.find((role) => tokensByRole.has(role))) ?? [];
 }
 
-function mayBeUnfilled(statement: string): boolean {
-  return NO_EXECUTION.test(statement) && !EXECUTED_QUANTITY_FIELD.test(statement);
-}
-
-/** The amount can differ by less than 1 KRW a share, because an average unit price is rounded. */
-function contradictsAmount(
-  { quantity, unitPrice, priceMayBeTotal }: ParsedContent,
-  amount: number | null,
-): boolean {
-  if (quantity === null || unitPrice === null || amount === null || priceMayBeTotal) return false;
-  return Math.abs(quantity * unitPrice - amount) >= quantity;
-}
-
 function findReviewReason(
   text: string,
   content: ParsedContent,
   tokensByRole: TokensByRole,
 ): ReviewReason | null {
-  const { quantity, unitPrice, statement } = content;
-  const amountTokens = selectFirstRole(tokensByRole, ['amount']).filter((token) => !mayBeCutOff(token));
-  const hasSeveralExecutions = selectFirstRole(tokensByRole, ['executed']).length > 1;
-  if (
-    hasSeveralExecutions ||
-    NOT_ORDINARY_SALE.test(text) ||
-    EARLIER_EXECUTION.test(statement) ||
-    contradictsAmount(content, getCommonValue(amountTokens))
-  ) {
-    return 'ambiguous';
-  }
+  const { quantity, unitPrice, priceMayBeTotal } = content;
+  if (selectFirstRole(tokensByRole, ['executed']).length > 1) return 'ambiguous';
   if (!quantity || !unitPrice) return endsWithEllipsis(text) ? 'truncated' : 'missingField';
-  return quantity > MAX_QUANTITY || BUY.test(statement) || mayBeUnfilled(statement) ? 'ambiguous' : null;
+
+  const amount = getCommonValue(
+    selectFirstRole(tokensByRole, ['amount']).filter((token) => !mayBeCutOff(token)),
+  );
+  // The amount can differ by less than 1 KRW a share, because an average unit price is rounded.
+  const contradictsAmount = amount !== null && Math.abs(quantity * unitPrice - amount) >= quantity;
+  return quantity > MAX_QUANTITY || (contradictsAmount && !priceMayBeTotal) ? 'ambiguous' : null;
 }
 
-/** Returns null unless the normalized `messageText` reports an executed sell order in KRW. */
-export function parseSale(messageText: string, brokerage: string | null): ParsedContent | null {
-  const text = messageText.replace(BOTH_SIDES_LABEL, '매매');
+/** Returns null unless the normalized `text` reports an executed sell order in KRW. */
+export function parseSale(text: string, brokerage: string | null): ParsedContent | null {
   if (!SELL.test(text) || !EXECUTION.test(text)) return null;
 
   const override = SALE_OVERRIDES.get(brokerage);
@@ -83,7 +63,7 @@ export function parseSale(messageText: string, brokerage: string | null): Parsed
   );
   const statement = extractStatement(text, lastIndex);
 
-  const isUnfilled = quantity === 0 || (mayBeUnfilled(statement) && !EXECUTED_ORDER.test(statement));
+  const isUnfilled = quantity === 0 || (NO_EXECUTION.test(statement) && !EXECUTED_ORDER.test(statement));
   const isBuyOrder = BUY.test(statement) && !SELL.test(statement);
   if (isUnfilled || isBuyOrder || FOREIGN_CURRENCY.test(statement)) return null;
 
@@ -96,6 +76,7 @@ export function parseSale(messageText: string, brokerage: string | null): Parsed
       orderedQuantity: getCommonValue(selectFirstRole(tokensByRole, ['ordered'])),
       cumulativeQuantity: getCommonValue(selectFirstRole(tokensByRole, ['cumulative'])),
       isComplete: /전량|전부|모두 (?:체결|매도|판매)/.test(text),
+      hasAveragePrice: priceTokens.some(({ label }) => label.includes('평균')),
     },
     reviewReason: null,
     statement,

@@ -6,6 +6,7 @@ export interface OrderProgress {
   /** The shares executed so far for the order, including those of this message. */
   cumulativeQuantity: number | null;
   isComplete: boolean;
+  hasAveragePrice: boolean;
 }
 
 /** The result of the allocation parser or the sale parser. */
@@ -23,7 +24,9 @@ export interface ParsedContent {
   statement: string;
 }
 
-export interface ParsedMessage extends Omit<ParsedContent, 'statement'> {
+export interface ParsedMessage extends ParsedContent {
+  /** The whole normalized text. */
+  text: string;
   /** The value of the stock name field. Null when the name has no label. */
   stockName: string | null;
   /** The name keys of `stockName`, or else of every phrase that could be an unlabelled name. */

@@ -12,6 +12,7 @@ export type QuantityReading =
 
 type TokenSelector = (...roles: QuantityRole[]) => NumberToken[];
 
+/** The ways to state a zero allocation without a number. */
 const NOTHING_ALLOTTED = new RegExp(
   [
     '미배정(?: ?(?:되었|되셨|됐|처리 ?되었|입니다|이에요))',
@@ -23,8 +24,8 @@ const NOTHING_ALLOTTED = new RegExp(
   ].join('|'),
 );
 
-/** Limits a statement that nothing was allotted to one part, some customers, or the present. */
-const QUALIFIED_ZERO = /아직|비례|일부|경우|으나 균등|균등 ?배정[은는]/;
+/** Limits a statement that nothing was allotted to one of the two parts. */
+const PARTIAL_ZERO = /비례|균등 ?배정[은는]/;
 
 /** The same label twice means a second stock or account, even when the values are equal. */
 function hasRepeatedLabel(tokens: NumberToken[]): boolean {
@@ -53,9 +54,20 @@ function isConsistent(quantity: number, selectTokens: TokenSelector): boolean {
   );
 }
 
+/** After `배정되었습니다`, the message's only share count needs no label if it ends its line. */
+function groupByRole(text: string): Map<QuantityRole, NumberToken[]> {
+  const tokens = findNumbers(text);
+  const hasOneShareCount = tokens.filter(({ unit }) => unit === 'shares').length === 1;
+  const isSoleResult = hasOneShareCount && /배정이? ?(?:완료|되었|됐)[^]*\d주$/m.test(text);
+  return groupBy(tokens, (token) => {
+    const role = getQuantityRole(token);
+    return role === 'unexplained' && isSoleResult ? 'allotted' : role;
+  });
+}
+
 /** Reads the stated total, or else 균등 + 비례. One part alone is incomplete: the other may be cut off. */
 export function readAllottedQuantity(text: string): QuantityReading {
-  const tokensByRole = groupBy(findNumbers(text), getQuantityRole);
+  const tokensByRole = groupByRole(text);
   const selectTokens: TokenSelector = (...roles) => roles.flatMap((role) => tokensByRole.get(role) ?? []);
   const totals = selectTokens('total', 'allotted');
   const parts = selectTokens('equal', 'proportional', 'extra');
@@ -64,7 +76,7 @@ export function readAllottedQuantity(text: string): QuantityReading {
 
   if (tokens.length === 0) {
     if (zeroStatementIndex === -1) return { status: 'absent' };
-    if (tokensByRole.has('unexplained') || QUALIFIED_ZERO.test(extractStatement(text, zeroStatementIndex)))
+    if (tokensByRole.has('unexplained') || PARTIAL_ZERO.test(extractStatement(text, zeroStatementIndex)))
       return { status: 'conflicting', index: zeroStatementIndex };
     return { status: 'read', quantity: 0, index: zeroStatementIndex };
   }

@@ -19,11 +19,11 @@ const QUANTITY_ROLES: [RegExp, SaleRole][] = [
     'unrelated',
   ],
   [/(?:누적|누계)(?:체결|매도)?(?:수량|주수|량)?$|(?:총|전체)(?:체결|매도)(?:수량|주수|량)?$/, 'cumulative'],
-  [/주문(?:수량|주수|량)?$/, 'ordered'],
+  [/(?:주문|요청|신청)(?:수량|주수|량)?$/, 'ordered'],
   [/(?:수량|주수|체결량)$/, 'executed'],
 ];
 const PRICE_ROLES: [RegExp, SaleRole][] = [
-  [/(?:주문|매입|매수|공모|현재|기준|지정|목표)(?:평균)?(?:단가|가격|가|금액)$/, 'unrelated'],
+  [/(?:주문|요청|신청|매입|매수|공모|상장|현재|기준|지정|목표)(?:평균)?(?:단가|가격|가|금액)$/, 'unrelated'],
   [
     /(?:수수료|세금?|손익|수익금?|이익|손실|예수금|잔고|잔액|정산|결제|입금|예정)(?:금액|대금)?$/,
     'unrelated',
@@ -37,14 +37,13 @@ function findRole(roles: [RegExp, SaleRole][], label: string): SaleRole | undefi
   return roles.find(([pattern]) => pattern.test(compactLabel))?.[1];
 }
 
-/** In prose, a share count is the executed quantity and a KRW value is the unit price unless a label differs. */
+/** A share count is the executed quantity, and a KRW value in prose the unit price, unless a label differs. */
 export function getSaleRole(token: NumberToken): SaleRole {
   const { unit, label, suffix, hasColon } = token;
   const isOtherField = hasColon && !/(?:체결|매도|내역|내용)$/.test(label);
-  if (unit === 'shares') {
-    if (/^ ?중/.test(suffix)) return 'ordered';
-    return findRole(QUANTITY_ROLES, label) ?? (isOtherField ? 'unrelated' : 'executed');
-  }
+  if (unit === 'shares' && /^ ?중/.test(suffix)) return 'ordered';
+  if (unit === 'shares' && /^가 .*(?:모두|전량) 체결/.test(suffix)) return 'executed';
+  if (unit === 'shares') return findRole(QUANTITY_ROLES, label) ?? 'executed';
   if (unit === 'won') return findRole(PRICE_ROLES, label) ?? (isOtherField ? 'unrelated' : 'unitPrice');
   if (!isBareValue(token)) return 'unrelated';
   return findRole([...QUANTITY_ROLES, ...PRICE_ROLES], label) ?? 'unrelated';

@@ -1,10 +1,11 @@
 import type { Allocation } from '../../allocation';
 import type { MessageFields } from '../classification';
 
+type MaskedAccount = Pick<MessageFields, 'maskedAccount'>;
 type AccountFields = Pick<MessageFields, 'brokerage' | 'maskedAccount'>;
 
 /** False when either account is unknown. */
-export function hasDifferentAccount(left: AccountFields, right: AccountFields): boolean {
+export function hasDifferentAccount(left: MaskedAccount, right: MaskedAccount): boolean {
   if (left.maskedAccount === null || right.maskedAccount === null) return false;
   return left.maskedAccount.replace(/-/g, '') !== right.maskedAccount.replace(/-/g, '');
 }

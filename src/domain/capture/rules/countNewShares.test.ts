@@ -2,12 +2,26 @@ import { buildSale } from '../../../../test/builders';
 import type { OrderProgress } from '../parsing/parsedMessage';
 import { countNewShares } from './countNewShares';
 
+const RECORDED_SALE = buildSale({ quantity: 3, orderNumber: '77' });
+
 /** Counts an execution that follows a recorded sale of 3 shares at 30,000 KRW. */
-function countAfterThreeShares(quantity: number, progress: Partial<OrderProgress>, overrides = {}) {
-  const orderProgress = { orderedQuantity: null, cumulativeQuantity: null, isComplete: false, ...progress };
-  return countNewShares({ quantity, unitPrice: 30_000, orderNumber: '77', orderProgress, ...overrides }, [
-    buildSale({ quantity: 3 }),
-  ]);
+function countAfterThreeShares(
+  quantity: number,
+  progress: Partial<OrderProgress>,
+  overrides = {},
+  sales = [RECORDED_SALE],
+) {
+  const orderProgress = {
+    orderedQuantity: null,
+    cumulativeQuantity: null,
+    isComplete: false,
+    hasAveragePrice: false,
+    ...progress,
+  };
+  return countNewShares(
+    { quantity, unitPrice: 30_000, orderNumber: '77', orderProgress, ...overrides },
+    sales,
+  );
 }
 
 describe('countNewShares', () => {
@@ -45,6 +59,32 @@ describe('countNewShares', () => {
 
   it('is uncertain about a possible summary without an order number', () => {
     expect(countAfterThreeShares(10, { orderedQuantity: 10 }, { orderNumber: null })).toBeNull();
+  });
+
+  it('is uncertain about a larger quantity at an average price', () => {
+    expect(countAfterThreeShares(5, { hasAveragePrice: true }, { orderNumber: null })).toBeNull();
+  });
+
+  it('counts a quantity at an average price that is too small for a running total', () => {
+    expect(countAfterThreeShares(2, { hasAveragePrice: true }, { orderNumber: null })).toBe(2);
+  });
+
+  it('is uncertain about a larger part of an order without an order number', () => {
+    expect(countAfterThreeShares(6, { orderedQuantity: 10 }, { orderNumber: null })).toBeNull();
+  });
+
+  it('is uncertain about a summary without an order number after another order', () => {
+    const sales = [buildSale({ quantity: 5 }), buildSale({ quantity: 3 })];
+
+    expect(countAfterThreeShares(4, { isComplete: true }, { orderNumber: null }, sales)).toBeNull();
+  });
+
+  it('is uncertain about a summary when the recorded sale has no order number', () => {
+    expect(countAfterThreeShares(10, { orderedQuantity: 10 }, {}, [buildSale({ quantity: 3 })])).toBeNull();
+  });
+
+  it('counts a complete order with a different order number', () => {
+    expect(countAfterThreeShares(5, { orderedQuantity: 5 }, { orderNumber: '78' })).toBe(5);
   });
 
   it('counts a plain execution without an order number', () => {

@@ -6,28 +6,33 @@ type Execution = Pick<SaleExecution, 'quantity' | 'unitPrice' | 'orderNumber' | 
 
 /**
  * Returns how many of the execution's shares are not yet recorded, or null when that is uncertain.
- * `orderSales` are the allocation's sales of the same day with the same order number, or with none.
+ * `sameDaySales` are the allocation's sales of that day: brokerages can reuse an order number on another.
  */
 export function countNewShares(
   { quantity, unitPrice, orderNumber, orderProgress }: Execution,
-  orderSales: Sale[],
+  sameDaySales: Sale[],
 ): number | null {
+  // A sale can belong to the execution's order unless both have an order number and the numbers differ.
+  const orderSales = sameDaySales.filter(
+    (sale) => orderNumber === null || [orderNumber, null].includes(sale.orderNumber),
+  );
+  const isOneOrder = orderNumber !== null && orderSales.every((sale) => sale.orderNumber !== null);
   const recordedQuantity = sumBy(orderSales, (sale) => sale.quantity);
   if (recordedQuantity === 0 || orderProgress === null) return quantity;
 
-  const { orderedQuantity, cumulativeQuantity } = orderProgress;
+  const { orderedQuantity, cumulativeQuantity, hasAveragePrice } = orderProgress;
   const isComplete = orderProgress.isComplete || quantity === orderedQuantity;
   const executedTotal = cumulativeQuantity ?? (isComplete ? orderedQuantity : null);
-  const mayIncludeRecordedShares =
-    quantity >= recordedQuantity && (executedTotal === null ? isComplete : executedTotal === quantity);
+  if (recordedQuantity + quantity <= (executedTotal ?? 0)) return quantity;
 
-  // Without an order number, the recorded sales can also belong to other orders.
-  if (orderNumber === null) return mayIncludeRecordedShares ? null : quantity;
-  if (executedTotal === null) {
-    const exceedsOrder = recordedQuantity + quantity > (orderedQuantity ?? Infinity);
-    return mayIncludeRecordedShares || exceedsOrder ? null : quantity;
+  if (!isOneOrder || executedTotal === null) {
+    const describesOrder =
+      isComplete || hasAveragePrice || (!isOneOrder && (executedTotal ?? orderedQuantity) !== null);
+    const mayBeRunningTotal =
+      describesOrder && orderSales.some((sale) => sale.quantity <= (executedTotal ?? quantity));
+    const exceedsOrder = isOneOrder && recordedQuantity + quantity > (orderedQuantity ?? Infinity);
+    return mayBeRunningTotal || exceedsOrder ? null : quantity;
   }
-  if (recordedQuantity + quantity <= executedTotal) return quantity;
   if (recordedQuantity === (orderedQuantity ?? executedTotal)) return 0;
 
   // A summary with a different price can state either the average or the last execution's price.

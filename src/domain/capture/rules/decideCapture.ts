@@ -7,7 +7,7 @@ import { matchOfferings } from '../matchOfferings';
 import { decideAllocation } from './decideAllocation';
 import { decideSale } from './decideSale';
 import type { Decision } from './decision';
-import { findAllocations } from './findAllocations';
+import { findStockRecords } from './findStockRecords';
 
 /** A classified message. Its `id` is new on arrival, and that of its inbox item when it is matched again. */
 export interface ClassifiedCapture extends Pick<UnmatchedCapture, 'id' | 'hash' | 'receivedAt' | 'rawText'> {
@@ -31,14 +31,14 @@ export function decideCapture(
   const matchedOfferings = matchOfferings(message.nameKeys, offerings, date).filter(
     ({ id }) => message.offeringId === null || id === message.offeringId,
   );
-  const stockAllocations = findAllocations(data.allocations, message, matchedOfferings);
+  const records = findStockRecords(data, message, matchedOfferings);
   switch (message.kind) {
     case 'allocation':
     case 'zeroAllocation':
-      return decideAllocation(data, message, stockAllocations);
+      return decideAllocation(data, message, records.stockAllocations);
     default:
       return message.kind === 'needsReview' && message.messageType === 'allocation'
         ? { action: 'requestReview', reason: message.reason }
-        : decideSale(message, { data, stockAllocations, date, isRepeatedText });
+        : decideSale(message, { ...records, data, date, isRepeatedText });
   }
 }

@@ -1,16 +1,14 @@
-import type { Allocation } from '../../allocation';
 import type { KstDate } from '../../kst';
 import type { PersonalData } from '../../personalData';
 import { getSoldQuantity, type Sale } from '../../sale';
 import type { ReviewRequest, SaleExecution, UnknownStockSale } from '../classification';
-import { selectAccountAllocations } from './accounts';
+import { hasDifferentAccount, selectAccountAllocations } from './accounts';
 import { countNewShares } from './countNewShares';
 import type { Decision } from './decision';
+import type { StockRecords } from './findStockRecords';
 
-interface SaleContext {
+interface SaleContext extends StockRecords {
   data: PersonalData;
-  /** The allocations of the message's stock at its brokerage. */
-  stockAllocations: Allocation[];
   date: KstDate;
   /** True when the same text was captured at another time. */
   isRepeatedText: boolean;
@@ -22,13 +20,22 @@ function repeatsManualSale({ quantity, unitPrice }: SaleExecution, sale: Sale): 
   return sale.quantity === quantity || (sale.unitPrice === unitPrice && sale.quantity > quantity);
 }
 
-function decideExecution(message: SaleExecution, { data, stockAllocations, date }: SaleContext): Decision {
-  const [allocation, secondAllocation] = selectAccountAllocations(
+function decideExecution(message: SaleExecution, context: SaleContext): Decision {
+  const { data, stockAllocations, pendingAllocations, date } = context;
+  const [allocation, ...otherAllocations] = selectAccountAllocations(
     data.allocations,
     message,
     stockAllocations,
   );
-  if (!allocation || secondAllocation) return { action: 'requestReview', reason: 'unknownHolder' };
+  const mayBePendingHolder = pendingAllocations.some(
+    (capture) =>
+      capture.reason === 'unknownHolder' &&
+      capture.parsedBrokerage === message.brokerage &&
+      !hasDifferentAccount(capture, message),
+  );
+  if (!allocation || otherAllocations.length > 0 || mayBePendingHolder) {
+    return { action: 'requestReview', reason: 'unknownHolder' };
+  }
 
   const sales = data.sales.filter(({ allocationId }) => allocationId === allocation.id);
   const mayRestateEarlierSale = sales.some(
@@ -40,9 +47,7 @@ function decideExecution(message: SaleExecution, { data, stockAllocations, date 
   if (sameDaySales.some((sale) => repeatsManualSale(message, sale))) {
     return { action: 'requestReview', reason: 'repeatsManualSale' };
   }
-  // Brokerages can reuse an order number on another day.
-  const orderSales = sameDaySales.filter(({ orderNumber }) => orderNumber === message.orderNumber);
-  const quantity = countNewShares(message, orderSales);
+  const quantity = countNewShares(message, sameDaySales);
   if (quantity === null) return { action: 'requestReview', reason: 'ambiguous' };
   if (quantity === 0) return { action: 'keepRecords' };
   if (getSoldQuantity(sales, allocation.id) + quantity > allocation.quantity) {
@@ -62,13 +67,17 @@ function decideHeldStock(message: SaleMessage, context: SaleContext): Decision {
     : { action: 'requestReview', reason: 'noMatch' };
 }
 
-/** A sale of a stock with no remaining shares is ignored, unless it repeats the manual entry that sold them. */
+/**
+ * A sale is ignored when no shares of its stock remain, unless it repeats the manual entry that sold them.
+ * Shares in the inbox count, and so do those at another brokerage, which can have been transferred.
+ */
 export function decideSale(message: SaleMessage, context: SaleContext): Decision {
-  const { data, stockAllocations } = context;
+  const { data, stockAllocations, otherBrokerageAllocations, pendingAllocations } = context;
   const decision = decideHeldStock(message, context);
   if (decision.action !== 'requestReview' || decision.reason === 'repeatsManualSale') return decision;
-  const heldAllocation = stockAllocations.find(
+  const heldAllocations = [...stockAllocations, ...otherBrokerageAllocations].filter(
     ({ id, quantity }) => getSoldQuantity(data.sales, id) < quantity,
   );
-  return heldAllocation ? { ...decision, heldStockName: heldAllocation.nameText } : { action: 'ignore' };
+  const [holding] = [...heldAllocations, ...pendingAllocations];
+  return holding ? { ...decision, heldStockName: holding.nameText } : { action: 'ignore' };
 }
