@@ -22,6 +22,7 @@ describe('unknown wording', () => {
     ['in a heading on a routine topic', ALLOCATION.replace('안내', '유예 및 환불 안내')],
     ['in a line above the fields', `연습용 화면입니다.\n${ALLOCATION}`],
     ['in a word of 400 syllables', `${'금일'.repeat(199)}한정\n${ALLOCATION}`],
+    ['in a count of stocks', ALLOCATION.replace('안내', '안내 (2종목)')],
     ['in a status field', `${ALLOCATION}\n단계: 검토`],
     ['in a footnote about the allocation', `${ALLOCATION}\n이번 배정은 백지화되었습니다.`],
     ['in a refund note about the allocation', `${ALLOCATION}\n배정 재검토로 환불이 미뤄집니다.`],
@@ -33,6 +34,7 @@ describe('unknown wording', () => {
     ['in the heading of a cancelled sale', SALE.replace('안내', '취소')],
     ['in the heading of a settlement notice', `결제 안내\n${SALE}`],
     ['in the side of a sale', SALE.replace('매도', '대주매도')],
+    ['before the price', SALE.replace('체결단가:', '시초 호가')],
     ['after the price', `${SALE} 안팎`],
     ['beside the unlabelled name in a sale', '가나바이오 반대매매 5주 30,000원 매도체결'],
   ])('needs review %s', (_description, body) => {

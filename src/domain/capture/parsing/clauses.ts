@@ -4,7 +4,7 @@ const CLAUSE_END = /\n|(?<=[.!?]) |, | \/ |\||(?<=되어|으나|지만|므로|[�
 /** The topics of boilerplate, in which unknown words are expected. */
 const ROUTINE_TOPICS = [
   /안녕|반갑|감사|고맙|축하|기원|좋은|아 래|다 음/, // Greetings
-  /환불|환급|돌려|증거금|수수료|세금|거래세|출금|이체|예수금|결제일/, // Money
+  /환불|환급|돌려|증거금|수수료|세금|거래세|출금|이체|예수금|결제[일됩]/, // Money
   /상장(?!이 )|입고|일정|(?:매도|매매|거래|주문).{0,20}(?:가능|수 있)/, // Listing and trading
   /문의|센터|조회|확인(?:[하해할]|이? ?가능| ?바)|참[고조]하|바로가기| 보기|앱|홈페이지|[MH]TS|http/, // Help
   /원금|손실|책임|위험|투자 ?(?:전|판단|설명서|상품)|예금자|준법|유의|사칭|송금|발신|수신|발송됩/, // Legal notes
@@ -25,15 +25,16 @@ const RESULT_WORD = /배정|체결|수량|주수|(?:위|상기|해당) (?:주식
 /** The signs that a footnote without a routine topic may qualify the result. */
 const RESULT_REFERENCES = [
   RESULT_WORD,
-  /결과|내용|수치|숫자|확정|최종|추첨|납입|상기|된 건|공모[가는]|(?:청약|상장|주식|주문)[은이을으]/, // Its subject
+  /결과|내용|수치|숫자|확정|최종|실제|다시 알려드립|추첨|납입|상기|된 건|공모[가는]|(?:청약|상장|주식|주문)[은이을으]/, // Its subject
   /[었았였됐했](?:습니다|어요)/, // An event in the past tense
   /:|^\(.*\)$| 중$/, // A field, a remark in parentheses, or a pending state
 ];
 /** A heading, or the field of the name, quantity or price. No topic makes it boilerplate. */
 const RESULT_FIELD =
-  /(?:배정|체결)(?! ?(?:금액|대금|일|시[각간]))|매도|종목|[사업]명|수량|주수|단가|가격|\d주|(?:안내|알림|통보|통지)[^가-힣]*$/;
+  /(?:배정|체결)(?! ?(?:금액|대금|일|시[각간]))|[당낙]첨|매도|종목|[사업]명|수량|주수|단가|가격|\d주|(?:안내|알림|통보|통지)[^가-힣]*$/;
 /** Withdraws the message whatever the clause's topic, unlike a note on what can be cancelled. */
-const RETRACTION = /(?:취소|정정|철회|무효|포기|회수|착오|오발송|테스트|예시)(?!.*(?:가능|불가|수 [있없]))/;
+const RETRACTION =
+  /(?:취소|정정|철회|무효|포기|정지|회수|착오|오발송|테스트|예시)(?!.*(?:가능|불가|수 [있없]))/;
 /** The first item of a numbered list without its second. */
 const UNFINISHED_LIST = /^[[(]?1[.)\]] (?![^]*^[[(]?2[.)\]])/m;
 /** A last line that is marked as a note, or is a sentence of several clauses. */

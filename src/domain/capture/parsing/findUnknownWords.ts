@@ -1,6 +1,7 @@
 import { normalizeStockName, removeNameAnnotations } from '../normalizeStockName';
 import { toBrokerage } from '../sender';
 import { isBoilerplate, splitClauses } from './clauses';
+import { findNumbers } from './findNumbers';
 import type { ParsedContent, ParsedMessage } from './parsedMessage';
 import { isTemplateWord, removeEnding } from './vocabulary';
 
@@ -63,7 +64,9 @@ export function listCandidateNameKeys(content: ParsedContent): string[] {
 /** Returns the words outside boilerplate that are neither in the vocabulary nor in a name with `nameKeys`. */
 export function findUnknownWords(message: ParsedMessage, nameKeys: string[]): string[] {
   return splitClauses(message.text).flatMap((clause) => {
-    const isExempt = isBoilerplate(clause, message.statement);
+    const hasPrice =
+      message.unitPrice !== null && findNumbers(clause).some(({ value }) => value === message.unitPrice);
+    const isExempt = !hasPrice && isBoilerplate(clause, message.statement);
     const mayHaveUnlabelledName = message.stockName === null && message.statement.includes(clause);
     if (isExempt && !mayHaveUnlabelledName) return [];
 
