@@ -25,3 +25,8 @@ export function createIntegerInputSchema(
     .transform(parseIntegerInput)
     .pipe(z.number(errorKey).min(min, errorKey).max(max, errorKey));
 }
+
+/** Returns the text with which an integer field starts. */
+export function toIntegerInput(value: number | null | undefined): string {
+  return value?.toLocaleString('en-US') ?? '';
+}

@@ -49,8 +49,11 @@ export function groupOfferingsByStage(
   });
 }
 
-/** Orders offerings by how likely a new allocation belongs to them: recently closed subscriptions first. */
+/** Puts the most recent subscriptions first, and last those that cannot have an allocation. */
 export function sortOfferingsForPicker(offerings: Offering[], today: KstDate): Offering[] {
-  const stages = ['awaitingListing', 'open', 'listed', 'upcoming', 'withdrawn'] as const;
-  return groupOfferingsByStage(offerings, stages, today).flatMap((section) => section.offerings);
+  const subscribedOfferings = offerings
+    .filter(({ status, subStart }) => status === 'active' && subStart <= today)
+    .sort((left, right) => compareStrings(right.subEnd, left.subEnd));
+  const otherSections = groupOfferingsByStage(offerings, ['upcoming', 'withdrawn'], today);
+  return [...subscribedOfferings, ...otherSections.flatMap((section) => section.offerings)];
 }

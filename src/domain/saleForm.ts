@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { getOfferPrice, type Allocation } from './allocation';
 import { quantityInputSchema } from './allocationForm';
-import { createIntegerInputSchema } from './numberInput';
+import { createIntegerInputSchema, toIntegerInput } from './numberInput';
 import type { OfferingIndex } from './offering';
 
 // With the maximum quantity, this keeps every intermediate amount a safe integer.
@@ -37,7 +37,7 @@ export function getAllocationValues(
   if (!allocation) return { allocationId: '', offerPrice: '', subscriptionFee: '' };
   return {
     allocationId: allocation.id,
-    offerPrice: String(getOfferPrice(allocation, offeringIndex) ?? ''),
-    subscriptionFee: String(allocation.subscriptionFee),
+    offerPrice: toIntegerInput(getOfferPrice(allocation, offeringIndex)),
+    subscriptionFee: toIntegerInput(allocation.subscriptionFee),
   };
 }

@@ -1,6 +1,7 @@
 import type { Allocation } from '@/domain/allocation';
 import type { AllocationFormValues } from '@/domain/allocationForm';
 import { findUnmatchedCapture, type UnmatchedCapture } from '@/domain/capture/capturedMessage';
+import { toIntegerInput } from '@/domain/numberInput';
 import { getOfferingIndex } from '@/domain/offering';
 import type { AppContext } from './appContext';
 
@@ -29,7 +30,7 @@ export function createAllocationDraft(
       stock,
       brokerage,
       holderId,
-      quantity: String(quantity),
+      quantity: toIntegerInput(quantity),
       alertLeadMinutes,
       memo: memo ?? '',
     };
@@ -44,7 +45,7 @@ export function createAllocationDraft(
     stock: { offeringId: offering?.id ?? null, nameText: offering?.name ?? capture?.parsedName ?? '' },
     brokerage: capture?.parsedBrokerage ?? '',
     holderId: null,
-    quantity: String(capture?.parsedQuantity ?? ''),
+    quantity: toIntegerInput(capture?.parsedQuantity),
     alertLeadMinutes: settings.defaultLeadMinutes,
     memo: '',
   };

@@ -2,6 +2,7 @@ import { getStockKey } from '@/domain/allocation';
 import { listHoldings, type Holding } from '@/domain/allocationGroups';
 import { findUnmatchedCapture, type UnmatchedCapture } from '@/domain/capture/capturedMessage';
 import { toKstDate } from '@/domain/kst';
+import { toIntegerInput } from '@/domain/numberInput';
 import { getOfferingIndex, type OfferingIndex } from '@/domain/offering';
 import { calculateSaleTax, type Sale } from '@/domain/sale';
 import { getAllocationValues, type SaleFormValues } from '@/domain/saleForm';
@@ -38,10 +39,10 @@ function draftFromAllocation(
     values: {
       ...getAllocationValues(holding.allocation, offeringIndex),
       date: original?.date ?? toKstDate(new Date()),
-      quantity: String(original?.quantity ?? holding.remainingQuantity),
-      unitPrice: String(original?.unitPrice ?? ''),
-      commission: String(original?.commission ?? ''),
-      tax: hasCustomTax ? String(original.tax) : null,
+      quantity: toIntegerInput(original?.quantity ?? holding.remainingQuantity),
+      unitPrice: toIntegerInput(original?.unitPrice),
+      commission: toIntegerInput(original?.commission),
+      tax: hasCustomTax ? toIntegerInput(original.tax) : null,
     },
   };
 }
@@ -63,8 +64,8 @@ function draftFromCapture(
     values: {
       ...getAllocationValues(soleHolding?.allocation, offeringIndex),
       date: toKstDate(new Date(capture.receivedAt)),
-      quantity: String(capture.parsedQuantity ?? ''),
-      unitPrice: String(capture.parsedUnitPrice ?? ''),
+      quantity: toIntegerInput(capture.parsedQuantity),
+      unitPrice: toIntegerInput(capture.parsedUnitPrice),
       commission: '',
       tax: null,
     },

@@ -75,7 +75,10 @@ async function runReconciliation(context: AppContext): Promise<void> {
   deviceStore.setState({ alertPermission });
 
   const data = await personalStore.read();
-  const { offerings } = await catalogueStore.read();
+  const { offerings, catalogueSyncedAt } = await catalogueStore.read();
+  // With the cache lost, the plan would be empty and would cancel valid alerts. The next sync reconciles.
+  if (catalogueSyncedAt === null && data.allocations.length + data.favorites.length > 0) return;
+
   const plan = alertPermission === 'granted' ? planAlerts(data, offerings, new Date()) : [];
   const t = getTranslator(context);
   const scheduledAlerts = plan.map((alert) => toScheduledAlert(alert, data.holders, t));

@@ -66,6 +66,7 @@ export function SelectField<Option extends SelectOption>({
   const textStyle = {
     color: selectedOption ? colors.foreground : colors.muted,
     fontSize: TYPE_SCALE.lg[0],
+    minWidth: 0,
     paddingVertical: 15,
   };
 

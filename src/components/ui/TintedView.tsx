@@ -8,5 +8,6 @@ export function TintedView({
   ...viewProps
 }: Omit<ViewProps, 'style'> & { color: ColorToken }): ReactNode {
   const { colors } = useTheme();
-  return <View style={{ backgroundColor: withOpacity(colors[color], 0.1) }} {...viewProps} />;
+  const backgroundColor = color === 'secondary' ? colors.inset : withOpacity(colors[color], 0.1);
+  return <View style={{ backgroundColor }} {...viewProps} />;
 }

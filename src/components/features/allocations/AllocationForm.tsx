@@ -7,7 +7,7 @@ import { CaptureText } from '@/components/features/inbox/CaptureText';
 import { FormScreen } from '@/components/layout/FormScreen';
 import { Button } from '@/components/ui/Button';
 import { allocationFormSchema } from '@/domain/allocationForm';
-import { parseIntegerInput } from '@/domain/numberInput';
+import { parseIntegerInput, toIntegerInput } from '@/domain/numberInput';
 import { getSoldQuantity } from '@/domain/sale';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
@@ -52,7 +52,7 @@ export function AllocationForm({
     const nameText = offeringIndex.get(offeringId)?.name ?? stockName;
     if (nameText !== null) setValue('stock', { offeringId, nameText }, AS_USER_INPUT);
     if (brokerage !== null) setValue('brokerage', brokerage, AS_USER_INPUT);
-    if (quantity !== null) setValue('quantity', String(quantity), AS_USER_INPUT);
+    if (quantity !== null) setValue('quantity', toIntegerInput(quantity), AS_USER_INPUT);
     setIsFromMessage(true);
     setIsPasteSheetOpen(false);
   }

@@ -46,7 +46,9 @@ export function DuplicateSheet({
       <View className="gap-2">
         {isFromMessage && (
           <Button
-            label={t('duplicate.replace', { shares: formatShares(fields.quantity) })}
+            label={t(fields.quantity === existingQuantity ? 'duplicate.keep' : 'duplicate.replace', {
+              shares: formatShares(fields.quantity),
+            })}
             onPress={() => onResolve('replace')}
           />
         )}

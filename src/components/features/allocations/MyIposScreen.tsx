@@ -122,7 +122,7 @@ export function MyIposScreen(): ReactNode {
             action={{ label: t('myIpos.addManually'), onPress: openAllocationForm }}
           />
         }
-        initialNumToRender={5}
+        initialNumToRender={8}
         windowSize={7}
         contentContainerClassName={CONTENT_CLASS_NAME}
       />

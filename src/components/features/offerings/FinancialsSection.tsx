@@ -13,11 +13,12 @@ import { isInterimPeriod, type FinancialPeriod } from '@/domain/offeringDetails'
 import { useAppContext } from '@/hooks/useAppContext';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
+import { withOpacity } from '@/lib/theme';
 import { getFinancialsQueryOptions } from '@/services/offeringDetails';
 
 const SERIES = [
-  { field: 'revenue', color: 'accent' },
-  { field: 'operatingIncome', color: 'success' },
+  { field: 'revenue', barColor: 'listingDate', textColor: 'accent' },
+  { field: 'operatingIncome', barColor: 'subStart', textColor: 'success' },
 ] as const;
 
 function FinancialsChart({ periods }: { periods: FinancialPeriod[] }): ReactNode {
@@ -25,7 +26,10 @@ function FinancialsChart({ periods }: { periods: FinancialPeriod[] }): ReactNode
   const { colors } = useTheme();
   const { getCompactUnit, formatInUnit } = useFormatter();
   const columns = periods.map((period) =>
-    SERIES.map(({ field, color }) => ({ value: period[field] ?? 0, color: colors[color] })),
+    SERIES.map(({ field, barColor }) => ({
+      value: period[field] ?? 0,
+      color: withOpacity(colors[barColor], isInterimPeriod(period) ? 0.45 : 1),
+    })),
   );
   // The largest value gets at least two digits, so that a small income does not round to zero.
   const unit = getCompactUnit(Math.max(...columns.flat().map(({ value }) => Math.abs(value))) / 10);
@@ -45,15 +49,20 @@ function FinancialsChart({ periods }: { periods: FinancialPeriod[] }): ReactNode
               <Text color="secondary" className="text-center text-sm">
                 {isInterimPeriod(period) ? t('financials.interimPeriod', { ...period }) : period.fiscalYear}
               </Text>
-              {SERIES.map(({ field, color }) => (
-                <Text key={field} isTabular color={color} className="font-semibold text-sm">
+              {SERIES.map(({ field, textColor }) => (
+                <Text key={field} isTabular color={textColor} className="font-semibold text-sm">
                   {period[field] === null ? '–' : formatInUnit(period[field], unit)}
                 </Text>
               ))}
             </View>
           ))}
         </View>
-        <Legend entries={SERIES.map(({ field, color }) => ({ color, label: t(`financials.${field}`) }))} />
+        <Legend
+          entries={SERIES.map(({ field, barColor }) => ({
+            color: barColor,
+            label: t(`financials.${field}`),
+          }))}
+        />
       </Card>
     </>
   );

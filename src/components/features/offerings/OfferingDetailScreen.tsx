@@ -103,12 +103,12 @@ function OfferingDetail({ offering }: { offering: Offering }): ReactNode {
         <DateTimeline offering={offering} today={today} />
         <SectionHeader title={t('offering.facts')} />
         <SubscriptionFacts offering={offering} />
-        {price && stage !== 'withdrawn' && (
-          <SubscriptionCalculator unitPrice={price.high} isFinalPrice={offering.finalPrice !== null} />
-        )}
         <FinancialsSection offeringId={offering.id} />
         <AnalysisSection offering={offering} />
         {offering.filingReceiptNumber !== null && <FilingLink receiptNumber={offering.filingReceiptNumber} />}
+        {price && stage !== 'withdrawn' && (
+          <SubscriptionCalculator unitPrice={price.high} isFinalPrice={offering.finalPrice !== null} />
+        )}
       </ScrollContent>
     </Screen>
   );

@@ -3,7 +3,7 @@ import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { parseIntegerInput } from '@/domain/numberInput';
+import { parseIntegerInput, toIntegerInput } from '@/domain/numberInput';
 import type { Market } from '@/domain/offering';
 import { calculateSaleTax, getTaxBasisPoints } from '@/domain/sale';
 import type { SaleFields, SaleFormValues } from '@/domain/saleForm';
@@ -54,7 +54,7 @@ export function SaleAmountFields({ control, market, quantityError }: Props): Rea
           {...wonFieldProps}
           name="tax"
           label={t('sale.tax')}
-          value={tax ?? String(defaultTax)}
+          value={tax ?? toIntegerInput(defaultTax)}
           hint={t('sale.taxHint', { rate: (getTaxBasisPoints(date, market) / 100).toFixed(2) })}
         />
       </FieldPair>
