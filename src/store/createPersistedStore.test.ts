@@ -1,0 +1,63 @@
+import * as z from 'zod';
+import { createFakeStorage } from '../../test/fakes/fakeStorage';
+import {
+  createPersistedStore,
+  MAX_VALUE_BYTES,
+  StorageLimitError,
+  StorageWriteError,
+} from './createPersistedStore';
+
+function createListStore(storedText: string, isCache = false) {
+  const storage = createFakeStorage();
+  storage.values.set('list', storedText);
+  const store = createPersistedStore(storage, {
+    key: 'list',
+    version: 1,
+    schema: z.array(z.string()),
+    initialData: [],
+    isCache,
+  });
+  return { storage, store };
+}
+
+const VALID_TEXT = '{"version":1,"data":["stored"]}';
+
+it('applies overlapping updates in order, after hydration', async () => {
+  const { store } = createListStore(VALID_TEXT);
+
+  await Promise.all(['first', 'second'].map((item) => store.update((items) => [...items, item])));
+
+  expect(await store.read()).toEqual(['stored', 'first', 'second']);
+});
+
+it.each(['', 'null', '{"version":1,"data":["sto', '{"version":1,"data":[7]}', '{"version":2,"data":[]}'])(
+  'refuses to update over the stored text %j',
+  async (storedText) => {
+    const { store, storage } = createListStore(storedText);
+
+    await expect(store.update(() => ['new'])).rejects.toThrow('list cannot be used');
+
+    expect(storage.values.get('list')).toBe(storedText);
+  },
+);
+
+it('starts an unreadable cache from its initial data', async () => {
+  const { store } = createListStore('{', true);
+
+  expect(await store.read()).toEqual([]);
+});
+
+it('keeps its state when a write fails', async () => {
+  const { store, storage } = createListStore(VALID_TEXT);
+  storage.remainingWriteCount = 0;
+
+  await expect(store.update(() => ['new'])).rejects.toThrow(StorageWriteError);
+
+  expect(await store.read()).toEqual(['stored']);
+});
+
+it('refuses a value whose UTF-8 size Android could not read back', async () => {
+  const { store } = createListStore(VALID_TEXT);
+
+  await expect(store.update(() => ['가'.repeat(MAX_VALUE_BYTES / 2)])).rejects.toThrow(StorageLimitError);
+});
