@@ -1,3 +1,6 @@
+// A zone far from Korea, with daylight saving time, exposes any use of the device's local date.
+process.env.TZ = 'America/Los_Angeles';
+
 const UNTRANSPILED_PACKAGES = [
   'react-native',
   '@react-native',
@@ -13,6 +16,7 @@ const UNTRANSPILED_PACKAGES = [
 const sharedConfig = {
   roots: ['<rootDir>/src', '<rootDir>/test'],
   resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   transformIgnorePatterns: [
     `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,

@@ -8,3 +8,9 @@ jest.mock('expo-crypto', () => {
     getRandomValues: (bytes: Uint8Array) => nodeCrypto.randomFillSync(bytes),
   };
 });
+
+// expo-router's testing library installs Reanimated's mock, which lacks this hook.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => true,
+}));
