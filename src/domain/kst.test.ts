@@ -1,6 +1,6 @@
 import { addDays, countDaysBetween, toInstant, toKstDate } from './kst';
 
-describe('toKstDate', () => {
+describe('conversion to Korean time', () => {
   afterEach(() => jest.restoreAllMocks());
 
   it.each([
@@ -17,7 +17,7 @@ describe('toKstDate', () => {
 
     jest.isolateModules(() => {
       const isolatedModule = jest.requireActual('./kst');
-      expect(isolatedModule.toKstDate(new Date('2026-09-09T15:00:00Z'))).toBe('2026-09-10');
+      expect(isolatedModule.toKstDateTime(new Date('2026-09-09T23:30:00Z')).getHours()).toBe(8);
     });
   });
 });

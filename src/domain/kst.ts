@@ -1,6 +1,6 @@
 import { TZDate } from '@date-fns/tz';
 import { addMonths } from 'date-fns/addMonths';
-import { millisecondsInDay } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -10,6 +10,11 @@ export type KstDate = string;
 // A fixed offset, because the zone name Asia/Seoul needs Intl features that Hermes can lack.
 // Korea has no daylight saving time.
 const KST_OFFSET = '+09:00';
+const KST_OFFSET_MS = 9 * millisecondsInHour;
+
+function toUtcDate(epochMs: number): string {
+  return new Date(epochMs).toISOString().slice(0, 10);
+}
 
 /** Returns a Date whose getters, and therefore date-fns formatting, give Korean wall-clock values. */
 export function toKstDateTime(instant: Date): TZDate {
@@ -17,7 +22,7 @@ export function toKstDateTime(instant: Date): TZDate {
 }
 
 export function toKstDate(instant: Date): KstDate {
-  return lightFormat(toKstDateTime(instant), 'yyyy-MM-dd');
+  return toUtcDate(instant.getTime() + KST_OFFSET_MS);
 }
 
 /** Returns the instant at which Korean clocks show `time` (`HH:mm`) on `date`. */
@@ -31,7 +36,7 @@ export function countDaysBetween(startDate: KstDate, endDate: KstDate): number {
 }
 
 export function addDays(date: KstDate, dayCount: number): KstDate {
-  return new Date(Date.parse(date) + dayCount * millisecondsInDay).toISOString().slice(0, 10);
+  return toUtcDate(Date.parse(date) + dayCount * millisecondsInDay);
 }
 
 /** Returns the `yyyy-MM` of `date`. */

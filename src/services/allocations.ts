@@ -4,20 +4,15 @@ import {
   type AllocationEditResult,
 } from '@/domain/applyAllocationEdit';
 import type { AppContext } from './appContext';
-import { reconcileAlerts } from './reconcileAlerts';
+import { runReconciledTransaction } from './reconcileAlerts';
 import { updatePersonalData } from './updatePersonalData';
 
-export async function saveAllocation(
-  context: AppContext,
-  edit: AllocationEdit,
-): Promise<AllocationEditResult> {
-  const editResult = await context.personalStore.runTransaction(async (data, write) => {
+export function saveAllocation(context: AppContext, edit: AllocationEdit): Promise<AllocationEditResult> {
+  return runReconciledTransaction(context, async (data, write) => {
     const result = applyAllocationEdit(data, edit, new Date());
     if (result.status === 'applied') await write(result.data);
     return result;
   });
-  await reconcileAlerts(context);
-  return editResult;
 }
 
 /** Also deletes the allocation's sales. Its captures remain, so that their messages stay known. */

@@ -4,6 +4,7 @@ import { SUBSCRIPTION_CLOSING_TIME } from '@/domain/offering';
 import { findHolderName, type Holder, type PersonalData } from '@/domain/personalData';
 import { planAlerts, type PlannedAlert } from '@/domain/planAlerts';
 import { joinParts } from '@/lib/joinParts';
+import type { Transaction } from '@/store/createPersistedStore';
 import type { AppContext } from './appContext';
 import { getTranslator } from './getTranslator';
 import type { AlertScheduler, ScheduledAlert } from './interfaces/AlertScheduler';
@@ -61,12 +62,22 @@ function recordAlertIds(data: PersonalData, plan: PlannedAlert[]): PersonalData 
   const listingAlerts = plan.filter((alert) => alert.kind === 'listing');
   const alertsByAllocationId = groupBy(listingAlerts, ({ allocation }) => allocation.id);
   const allocations = data.allocations.map((allocation) => {
-    const scheduledAlertIds = alertsByAllocationId.get(allocation.id)?.map(({ id }) => id) ?? [];
+    const alerts = alertsByAllocationId.get(allocation.id);
+    if (!alerts && allocation.scheduledAlertIds.length === 0) return allocation;
+    const scheduledAlertIds = alerts?.map(({ id }) => id) ?? [];
     const isUnchanged = scheduledAlertIds.join() === allocation.scheduledAlertIds.join();
     return isUnchanged ? allocation : { ...allocation, scheduledAlertIds };
   });
   const hasChanges = allocations.some((allocation, index) => allocation !== data.allocations[index]);
   return hasChanges ? { ...data, allocations } : data;
+}
+
+function planPermittedAlerts(
+  { deviceStore, catalogueStore }: AppContext,
+  data: PersonalData,
+): PlannedAlert[] {
+  if (deviceStore.getState().alertPermission !== 'granted') return [];
+  return planAlerts(data, catalogueStore.state.getState().data.offerings, new Date());
 }
 
 async function runReconciliation(context: AppContext): Promise<void> {
@@ -75,11 +86,11 @@ async function runReconciliation(context: AppContext): Promise<void> {
   deviceStore.setState({ alertPermission });
 
   const data = await personalStore.read();
-  const { offerings, catalogueSyncedAt } = await catalogueStore.read();
+  const { catalogueSyncedAt } = await catalogueStore.read();
   // With the cache lost, the plan would be empty and would cancel valid alerts. The next sync reconciles.
   if (catalogueSyncedAt === null && data.allocations.length + data.favorites.length > 0) return;
 
-  const plan = alertPermission === 'granted' ? planAlerts(data, offerings, new Date()) : [];
+  const plan = planPermittedAlerts(context, data);
   const t = getTranslator(context);
   const scheduledAlerts = plan.map((alert) => toScheduledAlert(alert, data.holders, t));
 
@@ -104,4 +115,19 @@ export function reconcileAlerts(context: AppContext): Promise<void> {
   return context.enqueueReconciliation(() =>
     runReconciliation(context).catch(() => context.deviceStore.setState({ alertReconciliation: 'failed' })),
   );
+}
+
+/**
+ * Runs a change that can affect the alerts, and then reconciles them.
+ * Its write already carries the expected alert ids, which saves reconciliation a second write.
+ */
+export async function runReconciledTransaction<Result>(
+  context: AppContext,
+  transaction: Transaction<PersonalData, Result>,
+): Promise<Result> {
+  const result = await context.personalStore.runTransaction((data, write) =>
+    transaction(data, (nextData) => write(recordAlertIds(nextData, planPermittedAlerts(context, nextData)))),
+  );
+  await reconcileAlerts(context);
+  return result;
 }

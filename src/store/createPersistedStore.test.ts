@@ -13,51 +13,58 @@ function createListStore(storedText: string, isCache = false) {
   const store = createPersistedStore(storage, {
     key: 'list',
     version: 1,
-    schema: z.array(z.string()),
-    initialData: [],
+    schema: z.object({ items: z.array(z.string()) }),
+    initialData: { items: [] },
     isCache,
   });
   return { storage, store };
 }
 
-const VALID_TEXT = '{"version":1,"data":["stored"]}';
+const VALID_TEXT = '{"version":1,"data":{"items":["stored"]}}';
 
 it('applies overlapping updates in order, after hydration', async () => {
   const { store } = createListStore(VALID_TEXT);
 
-  await Promise.all(['first', 'second'].map((item) => store.update((items) => [...items, item])));
+  await Promise.all(
+    ['first', 'second'].map((item) => store.update(({ items }) => ({ items: [...items, item] }))),
+  );
 
-  expect(await store.read()).toEqual(['stored', 'first', 'second']);
+  expect(await store.read()).toEqual({ items: ['stored', 'first', 'second'] });
 });
 
-it.each(['', 'null', '{"version":1,"data":["sto', '{"version":1,"data":[7]}', '{"version":2,"data":[]}'])(
-  'refuses to update over the stored text %j',
-  async (storedText) => {
-    const { store, storage } = createListStore(storedText);
+it.each([
+  '',
+  'null',
+  VALID_TEXT.slice(0, -5),
+  '{"version":1,"data":{"items":[7]}}',
+  '{"version":2,"data":{"items":[]}}',
+])('refuses to update over the stored text %j', async (storedText) => {
+  const { store, storage } = createListStore(storedText);
 
-    await expect(store.update(() => ['new'])).rejects.toThrow('list cannot be used');
+  await expect(store.update(() => ({ items: ['new'] }))).rejects.toThrow('list cannot be used');
 
-    expect(storage.values.get('list')).toBe(storedText);
-  },
-);
+  expect(storage.values.get('list')).toBe(storedText);
+});
 
 it('starts an unreadable cache from its initial data', async () => {
   const { store } = createListStore('{', true);
 
-  expect(await store.read()).toEqual([]);
+  expect(await store.read()).toEqual({ items: [] });
 });
 
 it('keeps its state when a write fails', async () => {
   const { store, storage } = createListStore(VALID_TEXT);
   storage.remainingWriteCount = 0;
 
-  await expect(store.update(() => ['new'])).rejects.toThrow(StorageWriteError);
+  await expect(store.update(() => ({ items: ['new'] }))).rejects.toThrow(StorageWriteError);
 
-  expect(await store.read()).toEqual(['stored']);
+  expect(await store.read()).toEqual({ items: ['stored'] });
 });
 
 it('refuses a value whose UTF-8 size Android could not read back', async () => {
   const { store } = createListStore(VALID_TEXT);
 
-  await expect(store.update(() => ['가'.repeat(MAX_VALUE_BYTES / 2)])).rejects.toThrow(StorageLimitError);
+  await expect(store.update(() => ({ items: ['가'.repeat(MAX_VALUE_BYTES / 2)] }))).rejects.toThrow(
+    StorageLimitError,
+  );
 });

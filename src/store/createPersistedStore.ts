@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createTaskQueue } from '@/lib/createTaskQueue';
+import { serializeEnvelope } from './serializeEnvelope';
 
 // Android's AsyncStorage writes a value above 2 MiB without an error, but cannot read it back.
 export const MAX_VALUE_BYTES = 2_000_000;
@@ -27,7 +28,10 @@ export interface StoreState<Data> {
   data: Data;
 }
 
-type Transaction<Data, Result> = (data: Data, write: (nextData: Data) => Promise<void>) => Promise<Result>;
+export type Transaction<Data, Result> = (
+  data: Data,
+  write: (nextData: Data) => Promise<void>,
+) => Promise<Result>;
 
 /** Operations wait for hydration and run one at a time. `state` changes only after a write has succeeded. */
 export interface PersistedStore<Data> {
@@ -60,7 +64,7 @@ async function loadState<Data>(
   }
 }
 
-export function createPersistedStore<Data>(
+export function createPersistedStore<Data extends object>(
   storage: KeyValueStorage,
   definition: StoreDefinition<Data>,
 ): PersistedStore<Data> {
@@ -75,8 +79,7 @@ export function createPersistedStore<Data>(
   }
 
   async function write(data: Data): Promise<void> {
-    const text = JSON.stringify({ version, data });
-    const byteCount = new TextEncoder().encode(text).length;
+    const { text, byteCount } = serializeEnvelope(version, data);
     if (byteCount > MAX_VALUE_BYTES) {
       throw new StorageLimitError(`${key} would be ${byteCount} bytes; the limit is ${MAX_VALUE_BYTES}`);
     }
