@@ -15,7 +15,8 @@ export default {
   presets: [nativewindPreset],
   darkMode: 'class',
   // Each weight is its own font family, so font-bold selects a family and no synthetic weight.
-  corePlugins: { fontWeight: false },
+  // The preflight styles would override React Native's own.
+  corePlugins: { fontWeight: false, preflight: false },
   theme: {
     // ThemeScope defines the variables.
     colors: mapValues(PALETTES.light, (_, token) => `rgb(var(--color-${token}) / <alpha-value>)`),

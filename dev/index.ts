@@ -1,19 +1,18 @@
 import './preview.css';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { AppRegistry, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { createExpoCryptoProvider } from '@/adapters/expoCryptoProvider';
 import { createExpoFileGateway } from '@/adapters/expoFileGateway';
 import { getSystemLanguageCode } from '@/adapters/systemLanguage';
 import { registerApp } from '@/registerApp';
+import type { AppDependencies } from '@/services/appContext';
 import { createBrowserFileGateway } from './browserFileGateway';
 import { createDevControls } from './devControls';
 import { createDevelopmentApi } from './developmentApi';
 import { DevelopmentShell } from './DevelopmentShell';
 import { alertScheduler, backgroundScheduler, captureSource, networkMonitor } from './simulatedDevice';
 
-AppRegistry.setWrapperComponentProvider(() => DevelopmentShell);
-
-const context = registerApp({
+const dependencies: AppDependencies = {
   alertScheduler,
   backgroundScheduler,
   captureSource: Platform.OS === 'ios' ? null : captureSource,
@@ -23,6 +22,7 @@ const context = registerApp({
   networkMonitor,
   storage: AsyncStorage,
   getSystemLanguageCode,
-});
+};
 
+const context = registerApp(dependencies, DevelopmentShell);
 globalThis.devControls = createDevControls(context);

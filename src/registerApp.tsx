@@ -2,14 +2,18 @@ import './global.css';
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
-import type { ReactNode } from 'react';
+import { Fragment, type ComponentType, type PropsWithChildren, type ReactNode } from 'react';
 import { AppProviders } from '@/components/layout/AppProviders';
 import { createAppContext, type AppContext, type AppDependencies } from '@/services/appContext';
 import { registerHeadlessTasks } from '@/services/registerHeadlessTasks';
 
 const routeContext = require.context('./app');
 
-export function registerApp(dependencies: AppDependencies): AppContext {
+/** `Wrapper` lets an entry file render its own controls around the app. */
+export function registerApp(
+  dependencies: AppDependencies,
+  Wrapper: ComponentType<PropsWithChildren> = Fragment,
+): AppContext {
   const context = createAppContext(dependencies);
   registerHeadlessTasks(context);
 
@@ -17,9 +21,11 @@ export function registerApp(dependencies: AppDependencies): AppContext {
   void SplashScreen.preventAutoHideAsync();
   registerRootComponent(function App(): ReactNode {
     return (
-      <AppProviders context={context}>
-        <ExpoRoot context={routeContext} />
-      </AppProviders>
+      <Wrapper>
+        <AppProviders context={context}>
+          <ExpoRoot context={routeContext} />
+        </AppProviders>
+      </Wrapper>
     );
   });
   return context;
