@@ -19,7 +19,8 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium() },
   },
   projects: [
-    { name: 'flows', testIgnore: 'screenshots.spec.ts' },
+    { name: 'flows', testIgnore: ['screenshots.spec.ts', 'timings.spec.ts'] },
+    { name: 'timings', testMatch: 'timings.spec.ts', workers: 1 },
     { name: 'screenshots', testMatch: 'screenshots.spec.ts', use: { deviceScaleFactor: 2 } },
   ],
   webServer: [

@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { toInstant } from '@/domain/kst';
+import type { Offering } from '@/domain/offering';
 import type { PersonalData } from '@/domain/personalData';
 import type { Language } from '@/domain/settings';
 import { I18N_INSTANCES } from '@/i18n';
@@ -27,6 +28,8 @@ export interface Scene {
   isMain?: boolean;
   /** Defaults to SAMPLE_RECORDS. */
   records?: Partial<PersonalData>;
+  /** The cached catalogue. Defaults to the server's. */
+  offerings?: Offering[];
   /** Replaces the stored personal value. */
   storedText?: string;
   systemSettings?: Partial<SystemSettings>;
@@ -42,11 +45,11 @@ export const SCENE_TIME = toInstant(TODAY, '08:12');
 
 async function seedStorage(
   page: Page,
-  { records = SAMPLE_RECORDS, storedText, systemSettings, hasNoCache }: Scene,
+  { records = SAMPLE_RECORDS, offerings, storedText, systemSettings, hasNoCache }: Scene,
 ) {
   const response = await page.request.get(OFFERINGS_URL);
   const catalogue = {
-    offerings: await response.json(),
+    offerings: offerings ?? (await response.json()),
     catalogueId: response.headers()['catalogue-id'],
     catalogueSyncedAt: SCENE_TIME,
   };
