@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 import type pg from 'pg';
 import { PRODUCTION_ORIGIN, syncCatalogue } from '../src/jobs/syncCatalogue.ts';
 import { hasSqlState, SQL_STATES, withDatabase } from '../src/lib/database.ts';
-import { getKstDate } from '../src/lib/kstDate.ts';
+import { getKstDate } from '../src/lib/dates.ts';
 import type { Logger } from '../src/lib/logger.ts';
 import { applyMigrations } from '../src/lib/migrations.ts';
 import type { Settings } from '../src/lib/settings.ts';

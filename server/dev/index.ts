@@ -7,8 +7,9 @@ import { readDevelopmentSettings } from './settings.ts';
 
 await runMain(async (logger) => {
   const settings = readDevelopmentSettings();
-  if (!(await checkDatabaseExists(settings.DATABASE_URL)))
+  if (!(await checkDatabaseExists(settings.DATABASE_URL))) {
     await createDisposableDatabase(settings.DATABASE_URL);
+  }
   await withDatabase(settings.DATABASE_URL, async (pool) => {
     await loadDevelopmentCatalogue(pool, settings, logger);
     await serveUntilShutdown(pool, settings, logger);

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { parse } from 'csv-parse/sync';
+import { addDays } from '../src/lib/dates.ts';
 import type { FinancialPeriod } from '../src/schemas/financialPeriod.ts';
 import {
-  addDays,
   addWeekdays,
   buildScheduleFromListing,
   buildScheduleFromSubEnd,

@@ -1,4 +1,5 @@
-const DAY_MS = 24 * 60 * 60 * 1000;
+import { addDays } from '../src/lib/dates.ts';
+
 const WEEKEND_DAYS = [0, 6];
 
 export interface Schedule {
@@ -6,10 +7,6 @@ export interface Schedule {
   subEnd: string;
   refundDate: string;
   listingDate: string | null;
-}
-
-export function addDays(date: string, dayCount: number): string {
-  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
 }
 
 export function isWeekday(date: string): boolean {

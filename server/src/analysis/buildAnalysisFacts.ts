@@ -22,7 +22,11 @@ export type AnalysisSource = Pick<
   | 'finalPrice'
   | 'competitionRate'
   | 'lockupRate'
-> & { businessSummary: string | null; financialPeriods: FinancialPeriod[] };
+> & {
+  businessSummary: string | null;
+  /** Oldest first. */
+  financialPeriods: FinancialPeriod[];
+};
 
 export type PricePosition = 'aboveBand' | 'topOfBand' | 'withinBand' | 'bottomOfBand' | 'belowBand';
 
@@ -99,15 +103,13 @@ export function buildAnalysisFacts(source: AnalysisSource, language: Language): 
     finalPricePosition: getPricePosition(source),
     competitionRate: formatNullable(source.competitionRate, formatRatio),
     lockupRate: formatNullable(source.lockupRate, formatPercent),
-    financialPeriods: source.financialPeriods
-      .toSorted((a, b) => a.fiscalYear - b.fiscalYear || a.monthCount - b.monthCount)
-      .map((period) => ({
-        period: formatPeriod(period, language),
-        isInterim: period.monthCount < 12,
-        revenue: formatNullable(period.revenue, formatAmount),
-        revenueChange: getRevenueChange(period, source.financialPeriods),
-        operatingIncome: formatNullable(period.operatingIncome, formatAmount),
-        netIncome: formatNullable(period.netIncome, formatAmount),
-      })),
+    financialPeriods: source.financialPeriods.map((period) => ({
+      period: formatPeriod(period, language),
+      isInterim: period.monthCount < 12,
+      revenue: formatNullable(period.revenue, formatAmount),
+      revenueChange: getRevenueChange(period, source.financialPeriods),
+      operatingIncome: formatNullable(period.operatingIncome, formatAmount),
+      netIncome: formatNullable(period.netIncome, formatAmount),
+    })),
   };
 }

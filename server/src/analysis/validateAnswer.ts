@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { getErrorMessage } from '../lib/errors.ts';
 import type { AnalysisFacts } from './buildAnalysisFacts.ts';
 import { findAdviceWording } from './findAdviceWording.ts';
 import { findUnsupportedFigures } from './findUnsupportedFigures.ts';
@@ -39,12 +40,7 @@ export function validateAnswer(answer: string, facts: AnalysisFacts): Validation
   }
 
   const parsed = analysisTextSchema.safeParse(json);
-  if (!parsed.success) {
-    const issues = parsed.error.issues.map(
-      ({ path, message }) => `${path.join('.') || 'answer'}: ${message}`,
-    );
-    return { isValid: false, reason: issues.join('; ') };
-  }
+  if (!parsed.success) return { isValid: false, reason: getErrorMessage(parsed.error) };
   const violations = listViolations(parsed.data, facts);
   if (violations.length > 0) return { isValid: false, reason: violations.join('; ') };
   return { isValid: true, text: parsed.data };

@@ -1,3 +1,4 @@
+import { countDaysBetween } from '../lib/dates.ts';
 import type { Offering } from '../schemas/offering.ts';
 import type { Filing, FilingFacts } from './filing.ts';
 
@@ -6,15 +7,10 @@ export type AttachableOffering = Pick<
   'id' | 'corpCode' | 'subStart' | 'subEnd' | 'filingReceiptNumber'
 >;
 
-const DAY_MS = 86_400_000;
 const MAX_DAYS_BEFORE_SUBSCRIPTION = 180;
 const MAX_DAYS_AFTER_SUBSCRIPTION = 30;
 // A demand forecast ends days before the subscription. An older result belongs to an abandoned schedule.
 const MAX_DEMAND_RESULT_AGE_DAYS = 30;
-
-function countDaysBetween(startDate: string, endDate: string): number {
-  return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
-}
 
 function groupByCorpCode(offerings: readonly AttachableOffering[]): Map<string | null, AttachableOffering[]> {
   const groups = new Map<string | null, AttachableOffering[]>();

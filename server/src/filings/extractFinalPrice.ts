@@ -1,5 +1,5 @@
+import { parseUnsignedNumber } from '../lib/numberText.ts';
 import { removeWhitespace, type FilingDocument } from './filingDocument.ts';
-import { parseUnsignedNumber } from './table.ts';
 
 // The lookahead excludes a price band and an assumed price ("13,800원으로 가정").
 const FINAL_PRICE = /확정공모가액을([\d,]{1,11})원(?![~∼]|(?:으로|이라고?)?(?:가정|예상))/g;

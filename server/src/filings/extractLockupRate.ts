@@ -1,6 +1,7 @@
+import { parseUnsignedNumber } from '../lib/numberText.ts';
 import { getTables, type FilingDocument } from './filingDocument.ts';
 import { findParticipationTotal, QUANTITY_LABEL } from './participationTable.ts';
-import { findColumnIndexes, findRow, parseUnsignedNumber, TOTAL_LABEL, type Table } from './table.ts';
+import { findColumnIndexes, findRow, TOTAL_LABEL, type Table } from './table.ts';
 
 const UNCOMMITTED_LABEL = /^미확약/;
 

@@ -1,3 +1,5 @@
+import { parseUnsignedNumber } from '../lib/numberText.ts';
+
 /** Cell texts without whitespace. A merged cell is repeated at every position that it spans. */
 export type TableRow = string[];
 export type Table = TableRow[];
@@ -10,7 +12,6 @@ export interface TableCell {
 
 export const TOTAL_LABEL = /^(합계|총계|총합계|계|전체)(\(?주\d*\))?$/;
 
-const UNSIGNED_NUMBER = /^(\d{1,3}(,\d{3})+|\d+)(\.\d+)?$/;
 const NEGATIVE_NUMBER = /^(?:\(-\)|[-−△▲Δ])(.+)$|^\((.+)\)$/;
 
 export function expandMergedCells(cellRows: TableCell[][]): Table {
@@ -34,10 +35,6 @@ export function findRow(table: Table, label: RegExp): TableRow | undefined {
 
 export function findColumnIndexes(row: TableRow | undefined, label: RegExp): number[] {
   return (row ?? []).flatMap((text, index) => (label.test(text) ? [index] : []));
-}
-
-export function parseUnsignedNumber(text = ''): number | null {
-  return UNSIGNED_NUMBER.test(text) ? Number(text.replaceAll(',', '')) : null;
 }
 
 /** Korean statements write a negative amount as (1,200), -1,200, (-)1,200 or △1,200. */

@@ -21,10 +21,11 @@ export function buildSyncOptions(settings: Settings): SyncOptions {
     ANALYSIS_MODEL: model,
     ANALYSIS_API_KEY: apiKey,
   } = settings;
-  if (!source)
+  if (!source) {
     throw new Error(
       'Invalid settings: CATALOGUE_SOURCE must be set to the path or URL of a CSV or JSON file',
     );
+  }
   return {
     origin: PRODUCTION_ORIGIN,
     readSource: () => readSourceText(source),

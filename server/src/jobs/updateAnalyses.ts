@@ -4,8 +4,8 @@ import type pg from 'pg';
 import type { AnalysisModel } from '../analysis/analysisModel.ts';
 import { buildAnalysisFacts } from '../analysis/buildAnalysisFacts.ts';
 import { generateAnalysisText } from '../analysis/generateAnalysisText.ts';
+import { getKstDate } from '../lib/dates.ts';
 import { getErrorMessage } from '../lib/errors.ts';
-import { getKstDate } from '../lib/kstDate.ts';
 import type { Logger } from '../lib/logger.ts';
 import {
   getAnalysisKey,

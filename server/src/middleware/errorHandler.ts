@@ -32,8 +32,9 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error: unknown, request, response, next) => {
     if (response.headersSent) return next(error);
     const { code, message } = convertToHttpError(error);
-    if (code === 'INTERNAL_ERROR')
+    if (code === 'INTERNAL_ERROR') {
       logger.error(`${request.method} ${request.path}: ${getErrorMessage(error)}`);
+    }
     const body: ErrorResponse = { error: code, message };
     response.status(STATUS_BY_CODE[code]).set('Cache-Control', 'no-store').json(body);
   };

@@ -38,8 +38,9 @@ export async function createCatalogueCache(database: Queryable, logger: Logger):
       if (status === 'degraded') logger.info('Catalogue refresh recovered');
       status = 'ok';
     } catch (error) {
-      if (status === 'ok')
+      if (status === 'ok') {
         logger.warn(`Catalogue refresh failed; serving the cache: ${getErrorMessage(error)}`);
+      }
       status = 'degraded';
     } finally {
       isRefreshing = false;

@@ -1,6 +1,5 @@
 import { readdir, stat } from 'node:fs/promises';
 import { join, sep } from 'node:path';
-import { z } from 'zod';
 import type { Filing } from '../filings/filing.ts';
 import { readFilingFile } from '../filings/readFilingFile.ts';
 import { getErrorMessage } from '../lib/errors.ts';
@@ -26,9 +25,7 @@ async function listVisiblePaths(directory: string): Promise<string[]> {
 
 async function readValidFiling(path: string): Promise<Filing> {
   const filing = await readFilingFile(path);
-  const facts = filingFieldsSchema.safeParse(filing.facts);
-  if (!facts.success) throw new Error(z.prettifyError(facts.error));
-  return { ...filing, facts: facts.data };
+  return { ...filing, facts: filingFieldsSchema.parse(filing.facts) };
 }
 
 export async function scanFilings(

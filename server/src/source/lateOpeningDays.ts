@@ -13,8 +13,7 @@ export async function readLateOpeningDays(): Promise<string[]> {
     const text = await readFile(new URL(`../../${DATA_FILE}`, import.meta.url), 'utf8');
     return z.array(z.iso.date()).parse(JSON.parse(text));
   } catch (error) {
-    const reason = error instanceof z.ZodError ? z.prettifyError(error) : getErrorMessage(error);
-    throw new Error(`Cannot read ${DATA_FILE}: ${reason}`, { cause: error });
+    throw new Error(`Cannot read ${DATA_FILE}: ${getErrorMessage(error)}`, { cause: error });
   }
 }
 

@@ -1,12 +1,12 @@
 // Each function converts the spellings that Korean spreadsheets use to the canonical value.
 // Any other text is returned unchanged, for the schema to reject.
 
+import { UNSIGNED_NUMBER_PATTERN } from '../lib/numberText.ts';
+
 const DATE_PATTERNS = [/^(\d{4})[-./년](\d{1,2})[-./월](\d{1,2})[.일]?$/, /^(\d{4})(\d{2})(\d{2})$/];
 const WEEKDAY_SUFFIX = /(\([월화수목금토일]\)|[월화수목금토일]요일)$/;
 const MIDNIGHT_SUFFIX = /[ T](0?0:00(:00(\.0+)?)?(Z|\+09:00)?|오전 12:00(:00)?)$/;
 const TIME_PATTERN = /^(오전|오후)?(\d{1,2})[:시](\d{1,2})?(?::00|분)?(AM|PM)?$/;
-// A comma must separate thousands: "812,4" is not 8124.
-const NUMBER_PATTERN = /^(\d+|[1-9]\d{0,2}(,\d{3})+)(\.\d+)?$/;
 // "12.000" is 12 or 12,000, depending on the locale.
 const AMBIGUOUS_INTEGER_PATTERN = /^\d{1,3}\.\d{3}$/;
 
@@ -49,7 +49,7 @@ function isExactExponentForm(text: string): boolean {
 
 export function parseDecimal(text: string, unitPattern: RegExp): number | string {
   const digits = removeUnit(text, unitPattern);
-  return NUMBER_PATTERN.test(digits) || isExactExponentForm(digits)
+  return UNSIGNED_NUMBER_PATTERN.test(digits) || isExactExponentForm(digits)
     ? Number(digits.replaceAll(',', ''))
     : text;
 }
@@ -63,7 +63,7 @@ export function parseInteger(text: string, unitPattern: RegExp): number | string
 /** Undoes a spreadsheet's number formatting, and removes the '0123 or ="0123" quoting that prevents it. */
 export function parseCode(text: string, length: number): string {
   const code = normalizeToken(text).replace(/^'|^="|"$/g, '');
-  if (!NUMBER_PATTERN.test(code)) return code;
+  if (!UNSIGNED_NUMBER_PATTERN.test(code)) return code;
   return code.replace(/,|\.0+$/g, '').padStart(length, '0');
 }
 

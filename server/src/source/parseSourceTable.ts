@@ -24,8 +24,9 @@ const HTML_START_PATTERN = /^\s*<(!doctype|html)/i;
 const jsonSourceSchema = z.array(z.record(z.string(), z.unknown()));
 
 function assertRowCountWithinLimit(rows: unknown[]): void {
-  if (rows.length > MAX_ROW_COUNT)
+  if (rows.length > MAX_ROW_COUNT) {
     throw new Error(`it has more than ${MAX_ROW_COUNT} rows, counting empty ones`);
+  }
 }
 
 function isHeaderRow(cells: string[]): boolean {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { RATIO_SUFFIX_PATTERN } from '../lib/numberText.ts';
 import { financialPeriodSchema } from '../schemas/financialPeriod.ts';
 import { offeringSchema } from '../schemas/offering.ts';
 import {
@@ -92,7 +93,7 @@ const financialPeriodsSchema = z
 export const filingFieldsSchema = z.object({
   finalPrice: priceSchema.nullable().default(null),
   competitionRate: createCellSchema(
-    (text) => parseDecimal(text, /[:대]\s*1$/),
+    (text) => parseDecimal(text, RATIO_SUFFIX_PATTERN),
     z.number({ error: 'expected a rate such as 812.4 or 812.4:1' }).nonnegative(),
   )
     .nullable()

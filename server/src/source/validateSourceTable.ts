@@ -27,8 +27,9 @@ function mapColumns(headers: string[]): Column[] {
     const field = findField(header);
     if (!field) continue;
     const duplicate = columns.get(field);
-    if (duplicate)
+    if (duplicate) {
       throw new Error(`CATALOGUE_SOURCE has two columns for ${field}: "${duplicate.header}" and "${header}"`);
+    }
     columns.set(field, { field, header: header.trim(), index });
   }
   const missingFields = REQUIRED_FIELDS.filter((field) => !columns.has(field));
@@ -93,14 +94,18 @@ export function validateSourceTable(table: SourceTable, storedRows: SourceRow[])
       columns.map(({ field, index }) => [field, normalizeCell(cells[index])]),
     );
     const result = sourceRowSchema.safeParse({ ...storedRowsById.get(input.id), ...input });
-    if (result.success) rows.push(result.data);
-    else
+    if (result.success) {
+      rows.push(result.data);
+    } else {
       problems.push(...result.error.issues.map((issue) => describeIssue(issue, rowNumber, columns, input)));
+    }
 
     const duplicateRowNumber = rowNumbersById.get(input.id);
-    if (duplicateRowNumber)
+    if (duplicateRowNumber) {
       problems.push(`row ${rowNumber}: id ${formatValue(input.id)} is also in row ${duplicateRowNumber}`);
-    else if (input.id) rowNumbersById.set(input.id, rowNumber);
+    } else if (input.id) {
+      rowNumbersById.set(input.id, rowNumber);
+    }
   }
   if (problems.length > 0) {
     throw new Error(`CATALOGUE_SOURCE is invalid, and nothing was imported:\n${problems.join('\n')}`);

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { buildSampleCatalogue } from '../../dev/sampleCatalogue.ts';
-import { addDays, isWeekday } from '../../dev/sampleSchedules.ts';
+import { isWeekday } from '../../dev/sampleSchedules.ts';
+import { addDays } from '../../src/lib/dates.ts';
 import { parseSourceTable } from '../../src/source/parseSourceTable.ts';
 import { validateSourceTable } from '../../src/source/validateSourceTable.ts';
 

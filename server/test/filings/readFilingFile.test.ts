@@ -1,10 +1,9 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { zipSync } from 'fflate';
 import iconv from 'iconv-lite';
-import { afterAll, describe, expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { MAX_FILING_BYTES, readFilingFile } from '../../src/filings/readFilingFile.ts';
+import { createTemporaryDirectory } from '../support/files.ts';
 import {
   buildFilingXml,
   buildParticipationTable,
@@ -33,14 +32,11 @@ const expectedFiling = {
     financialPeriods: [],
   },
 };
-const directory = await mkdtemp(join(tmpdir(), 'filings-'));
 
 async function saveAndReadFiling(fileName: string, content: string | Uint8Array) {
-  await writeFile(join(directory, fileName), content);
+  const directory = await createTemporaryDirectory({ [fileName]: content });
   return readFilingFile(join(directory, fileName));
 }
-
-afterAll(() => rm(directory, { recursive: true }));
 
 describe('readFilingFile', () => {
   it.each([XML_NAME, '20260828000123.XML', '20260828000123 (1).xml', '20260828000123-2.xml'])(

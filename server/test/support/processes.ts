@@ -10,8 +10,9 @@ export function startProcess(entryArguments: string[], environment: NodeJS.Proce
   });
   onTestFinished(() => void child.kill('SIGKILL'));
   let output = '';
-  for (const stream of [child.stdout, child.stderr])
+  for (const stream of [child.stdout, child.stderr]) {
     stream.setEncoding('utf8').on('data', (text) => (output += text));
+  }
   const result = once(child, 'close').then(([exitCode]) => ({ exitCode, output }));
   return { child, result, getOutput: () => output };
 }
