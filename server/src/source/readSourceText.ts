@@ -1,48 +1,56 @@
 import { createReadStream } from 'node:fs';
-import type { Readable } from 'node:stream';
+import { pipeline, type Readable } from 'node:stream';
+import { createGunzip } from 'node:zlib';
 import axios from 'axios';
-import iconv from 'iconv-lite';
-import { detect } from 'jschardet';
+import { decodeText } from '../lib/decodeText.ts';
 import { getErrorMessage } from '../lib/errors.ts';
 import { isHttpUrl } from '../lib/settings.ts';
+import { assertSizeWithinLimit, BYTES_PER_MEGABYTE } from '../lib/sizeLimit.ts';
 
-const MAX_SOURCE_MEGABYTES = 10;
-export const MAX_SOURCE_BYTES = MAX_SOURCE_MEGABYTES * 1024 * 1024;
+export const MAX_SOURCE_BYTES = 10 * BYTES_PER_MEGABYTE;
 const DOWNLOAD_TIMEOUT_MS = 30_000;
 
-async function openSource(location: string): Promise<AsyncIterable<Buffer>> {
+async function openSource(location: string, downloadTimeoutMs: number): Promise<AsyncIterable<Buffer>> {
   if (!isHttpUrl(location)) return createReadStream(location);
   const response = await axios.get<Readable>(location, {
     responseType: 'stream',
-    signal: AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS),
+    headers: { 'Accept-Encoding': 'gzip' },
+    // axios would return the start of a truncated gzip stream without an error.
+    decompress: false,
+    signal: AbortSignal.timeout(downloadTimeoutMs),
     validateStatus: null,
   });
-  if (response.status === 200) return response.data;
-  response.data.destroy();
-  throw new Error(`HTTP status ${response.status}`);
+  if (response.status !== 200) {
+    response.data.destroy();
+    throw new Error(`HTTP status ${response.status}`);
+  }
+  if (response.headers['content-encoding'] !== 'gzip') return response.data;
+  // An error also destroys the returned stream, so its reader receives it.
+  return pipeline(response.data, createGunzip(), () => {});
 }
 
-async function readSourceBytes(location: string): Promise<Buffer> {
+async function readSourceBytes(location: string, downloadTimeoutMs: number): Promise<Buffer> {
   const chunks: Buffer[] = [];
   let byteCount = 0;
-  for await (const chunk of await openSource(location)) {
+  for await (const chunk of await openSource(location, downloadTimeoutMs)) {
     byteCount += chunk.length;
-    if (byteCount > MAX_SOURCE_BYTES)
-      throw new Error(`it is larger than the limit of ${MAX_SOURCE_MEGABYTES} MB`);
+    assertSizeWithinLimit('content', byteCount, MAX_SOURCE_BYTES);
     chunks.push(chunk);
   }
   return Buffer.concat(chunks);
 }
 
 /** Reads a path or URL. Errors omit the URL, which can contain an access token. */
-export async function readSourceText(location: string): Promise<string> {
+export async function readSourceText(
+  location: string,
+  downloadTimeoutMs = DOWNLOAD_TIMEOUT_MS,
+): Promise<string> {
   try {
-    const bytes = await readSourceBytes(location);
-    const { encoding, mimeType } = detect(bytes, { detectEncodings: ['ascii', 'utf-8', 'utf-16', 'cp949'] });
-    if (!encoding) throw new Error(`it is ${mimeType}, not UTF-8 or CP949 text; save the sheet as CSV`);
-    return iconv.decode(bytes, encoding);
+    const text = decodeText(await readSourceBytes(location, downloadTimeoutMs));
+    if (text === null) throw new Error('content is binary, such as an Excel workbook; save the sheet as CSV');
+    return text;
   } catch (error) {
-    const reason = axios.isCancel(error) ? `timeout after ${DOWNLOAD_TIMEOUT_MS} ms` : getErrorMessage(error);
+    const reason = axios.isCancel(error) ? `timeout after ${downloadTimeoutMs} ms` : getErrorMessage(error);
     throw new Error(`Cannot read CATALOGUE_SOURCE: ${reason}`, { cause: error });
   }
 }

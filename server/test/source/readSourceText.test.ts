@@ -10,6 +10,8 @@ import { writeSourceFile } from '../support/files.ts';
 
 // 똠 is in CP949 but not in EUC-KR.
 const SHEET = 'id,name,market\no_101,똠양푸드,KOSDAQ\n';
+const GZIP_HEADERS = { 'Content-Encoding': 'gzip' };
+const TRUNCATED_GZIP = gzipSync(SHEET).subarray(0, -12);
 
 async function serveSource(listener: RequestListener) {
   const server = createServer(listener).listen(0, '127.0.0.1');
@@ -27,6 +29,11 @@ it.each([
   expect(await readSourceText(await writeSourceFile(iconv.encode(SHEET, encoding, { addBOM })))).toBe(SHEET);
 });
 
+it('decodes Korean text that follows 300 KB of ASCII', async () => {
+  const path = await writeSourceFile('o_1,ABC,KOSDAQ\n'.repeat(20_000) + SHEET);
+  expect((await readSourceText(path)).slice(-SHEET.length)).toBe(SHEET);
+});
+
 it('tells the operator to save a workbook as CSV', async () => {
   const path = await writeSourceFile(zipSync({ 'xl/workbook.xml': Buffer.from('<workbook/>') }));
   await expect(readSourceText(path)).rejects.toThrow('save the sheet as CSV');
@@ -34,11 +41,18 @@ it('tells the operator to save a workbook as CSV', async () => {
 
 it('refuses a file above the size limit', async () => {
   const path = await writeSourceFile('a'.repeat(MAX_SOURCE_BYTES + 1));
-  await expect(readSourceText(path)).rejects.toThrow('larger than the limit of 10 MB');
+  await expect(readSourceText(path)).rejects.toThrow('exceeds the size limit of 10 MB');
 });
 
 it('downloads a URL', async () => {
   expect(await readSourceText(await serveSource((_request, response) => response.end(SHEET)))).toBe(SHEET);
+});
+
+it('decompresses a gzip download', async () => {
+  const url = await serveSource((_request, response) =>
+    response.writeHead(200, GZIP_HEADERS).end(gzipSync(SHEET)),
+  );
+  expect(await readSourceText(url)).toBe(SHEET);
 });
 
 it('reports an HTTP error without the URL', async () => {
@@ -51,10 +65,28 @@ it('rejects a download that ends early', async () => {
   await expect(readSourceText(url)).rejects.toThrow('Cannot read CATALOGUE_SOURCE');
 });
 
+it.each<[string, RequestListener]>([
+  ['sends nothing', () => undefined],
+  ['stalls in the body', (_request, response) => response.write(SHEET)],
+  [
+    'stalls in a gzip body',
+    (_request, response) => response.writeHead(200, GZIP_HEADERS).write(TRUNCATED_GZIP),
+  ],
+])('times out when the server %s', async (_description, listener) => {
+  await expect(readSourceText(await serveSource(listener), 200)).rejects.toThrow(
+    /^Cannot read CATALOGUE_SOURCE: timeout after 200 ms$/,
+  );
+});
+
+it('rejects a complete response whose gzip stream is truncated', async () => {
+  const url = await serveSource((_request, response) =>
+    response.writeHead(200, GZIP_HEADERS).end(TRUNCATED_GZIP),
+  );
+  await expect(readSourceText(url)).rejects.toThrow('Cannot read CATALOGUE_SOURCE');
+});
+
 it('applies the size limit to a download after decompression', async () => {
   const body = gzipSync('a'.repeat(MAX_SOURCE_BYTES + 1));
-  const url = await serveSource((_request, response) =>
-    response.writeHead(200, { 'Content-Encoding': 'gzip' }).end(body),
-  );
-  await expect(readSourceText(url)).rejects.toThrow('larger than the limit of 10 MB');
+  const url = await serveSource((_request, response) => response.writeHead(200, GZIP_HEADERS).end(body));
+  await expect(readSourceText(url)).rejects.toThrow('exceeds the size limit of 10 MB');
 });
