@@ -4,6 +4,7 @@ import { getErrorMessage } from '../lib/errors.ts';
 import { findField, REQUIRED_FIELDS, type SourceTable } from './sourceTable.ts';
 
 const DELIMITERS = [',', '\t', ';', '|'];
+const CELL_TERMINATORS = ['\n', '\r', '"'];
 const MAX_HEADER_ROW_NUMBER = 30;
 // A title row can contain a header word or two by chance.
 const MIN_KNOWN_HEADER_COUNT = 3;
@@ -50,7 +51,12 @@ function parseCsvTable(text: string): SourceTable {
   const rows = parse(text, { ...CSV_OPTIONS, delimiter, to: MAX_ROW_COUNT + 1 });
   assertRowCountWithinLimit(rows);
   const headerIndex = rows.findIndex(isHeaderRow);
-  const records = rows.map((cells, index) => ({ rowNumber: index + 1, cells }));
+  const hasTerminator = CELL_TERMINATORS.some((terminator) => text.endsWith(terminator));
+  const records = rows.map((cells, index) => ({
+    rowNumber: index + 1,
+    cells,
+    isUnterminated: index === rows.length - 1 && !hasTerminator,
+  }));
   return { headers: rows[headerIndex] ?? [], records: records.slice(headerIndex + 1) };
 }
 

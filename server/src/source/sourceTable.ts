@@ -1,10 +1,18 @@
 import { normalizeToken } from './parseCellText.ts';
 import type { SourceRow } from './sourceRowSchema.ts';
 
-/** A CSV or JSON source before validation. `cells` are in the order of `headers`. */
+export interface SourceRecord {
+  rowNumber: number;
+  /** In the order of the table's headers. */
+  cells: unknown[];
+  /** True if a CSV source ends in this record's last cell, with no line break or closing quote. */
+  isUnterminated?: boolean;
+}
+
+/** A CSV or JSON source before validation. */
 export interface SourceTable {
   headers: string[];
-  records: { rowNumber: number; cells: unknown[] }[];
+  records: SourceRecord[];
 }
 
 export type SourceField = keyof SourceRow;

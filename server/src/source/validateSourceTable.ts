@@ -1,7 +1,14 @@
 import type { z } from 'zod';
 import { formatValue } from '../lib/formatValue.ts';
+import { detectTruncatedCell } from './detectTruncatedCell.ts';
 import { sourceRowSchema, type SourceRow } from './sourceRowSchema.ts';
-import { findField, REQUIRED_FIELDS, type SourceField, type SourceTable } from './sourceTable.ts';
+import {
+  findField,
+  REQUIRED_FIELDS,
+  type SourceField,
+  type SourceRecord,
+  type SourceTable,
+} from './sourceTable.ts';
 
 const EMPTY_CELL_PATTERN = /^(|[-–—]|미정|없음|n\/a|null|tba|tbd)$/i;
 const ZERO_WIDTH_PATTERN = /[\u200B\uFEFF]/g;
@@ -67,6 +74,24 @@ function describeIssue(
     : `${location}, value ${formatValue(value)}: ${issue.message}`;
 }
 
+function describeTruncation(
+  { rowNumber, cells, isUnterminated }: SourceRecord,
+  columns: Column[],
+  row: SourceRow,
+  storedRow: SourceRow | undefined,
+): string[] {
+  const column = columns.at(-1);
+  if (!isUnterminated || column?.index !== cells.length - 1) return [];
+  const cellText = String(cells.at(-1));
+  const evidence = detectTruncatedCell(cellText, column.field, row, storedRow);
+  if (evidence === null) return [];
+  return [
+    `row ${rowNumber}, column ${column.header}, value ${formatValue(cellText)}: ` +
+      `the source ends in this cell and may be truncated (${evidence}); ` +
+      'if the value is correct, end the file with a line break or move the row up',
+  ];
+}
+
 /**
  * Returns every row, or throws an error that lists each invalid cell. A column that the table lacks keeps
  * its value from `storedRows`, so a renamed or deleted column erases nothing; an empty cell clears it.
@@ -82,7 +107,8 @@ export function validateSourceTable(table: SourceTable, storedRows: SourceRow[])
   const rows: SourceRow[] = [];
   const problems: string[] = [];
 
-  for (const { rowNumber, cells } of records) {
+  for (const record of records) {
+    const { rowNumber, cells } = record;
     if (cells.length !== table.headers.length) {
       problems.push(
         `row ${rowNumber}: has ${cells.length} cells, but the header has ${table.headers.length}; ` +
@@ -93,9 +119,11 @@ export function validateSourceTable(table: SourceTable, storedRows: SourceRow[])
     const input: RowInput = Object.fromEntries(
       columns.map(({ field, index }) => [field, normalizeCell(cells[index])]),
     );
-    const result = sourceRowSchema.safeParse({ ...storedRowsById.get(input.id), ...input });
+    const storedRow = storedRowsById.get(input.id);
+    const result = sourceRowSchema.safeParse({ ...storedRow, ...input });
     if (result.success) {
       rows.push(result.data);
+      problems.push(...describeTruncation(record, columns, result.data, storedRow));
     } else {
       problems.push(...result.error.issues.map((issue) => describeIssue(issue, rowNumber, columns, input)));
     }

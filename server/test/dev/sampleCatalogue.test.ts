@@ -2,14 +2,13 @@ import { describe, expect, it } from 'vitest';
 import { buildSampleCatalogue } from '../../dev/sampleCatalogue.ts';
 import { isWeekday } from '../../dev/sampleSchedules.ts';
 import { addDays } from '../../src/lib/dates.ts';
-import { parseSourceTable } from '../../src/source/parseSourceTable.ts';
-import { validateSourceTable } from '../../src/source/validateSourceTable.ts';
+import { parseSource } from '../support/source.ts';
 
 const WEEK = Array.from({ length: 7 }, (_, index) => addDays('2026-09-07', index));
 
 describe.each(WEEK)('on %s', (today) => {
   const [yesterday, tomorrow] = [addDays(today, -1), addDays(today, 1)];
-  const { rows } = validateSourceTable(parseSourceTable(JSON.stringify(buildSampleCatalogue(today))), []);
+  const { rows } = parseSource(JSON.stringify(buildSampleCatalogue(today)));
   const rowsById = Object.fromEntries(rows.map((row) => [row.id, row]));
 
   it('has an offering in every stage', () => {

@@ -1,15 +1,10 @@
 import { expect, it } from 'vitest';
-import { parseSourceTable } from '../../src/source/parseSourceTable.ts';
-import { validateSourceTable } from '../../src/source/validateSourceTable.ts';
 import { buildRow } from '../support/catalogue.ts';
+import { parseSource } from '../support/source.ts';
 
 const HEADER = 'id,name,market,subStart,subEnd,finalPrice';
 const ROW = 'o_101,가나바이오,KOSDAQ,2026-08-31,2026-09-01,12000';
 const SHEET = `${HEADER}\n${ROW}\n`;
-
-function parseSource(text: string) {
-  return validateSourceTable(parseSourceTable(text), []);
-}
 
 it('accepts an offering as the API serves it', () => {
   const text = JSON.stringify(buildRow({ updatedAt: '2026-09-02T01:00:00Z' }));
@@ -22,6 +17,7 @@ it('reads a CSV row', () => {
 
 it.each([
   ['CRLF line endings', SHEET.replaceAll('\n', '\r\n')],
+  ['no final line break', SHEET.trimEnd()],
   ['semicolons', SHEET.replaceAll(',', ';')],
   ['tabs', SHEET.replaceAll(',', '\t')],
   ['tabs and an empty cell', `업종,${HEADER}\n,${ROW}`.replaceAll(',', '\t')],
