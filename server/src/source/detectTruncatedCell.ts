@@ -18,6 +18,13 @@ function isPrefixOfValue(cellText: string, field: SourceField, value: unknown): 
   return false;
 }
 
+function findStoredRow(row: SourceRow, field: SourceField, storedRows: SourceRow[]): SourceRow | undefined {
+  const exactMatch = storedRows.find(({ id }) => id === row.id);
+  if (exactMatch || field !== 'id') return exactMatch;
+  // A truncated id would add the same offering a second time.
+  return storedRows.find(({ id, name }) => id.startsWith(row.id) && name === row.name);
+}
+
 function hasImplausiblePrice({ finalPrice, priceBandLow }: SourceRow): boolean {
   const minPrice = Math.max(MIN_PLAUSIBLE_PRICE, (priceBandLow ?? 0) * MIN_PLAUSIBLE_BAND_RATIO);
   return finalPrice !== null && finalPrice < minPrice;
@@ -31,9 +38,9 @@ export function detectTruncatedCell(
   cellText: string,
   field: SourceField,
   row: SourceRow,
-  storedRow: SourceRow | undefined,
+  storedRows: SourceRow[],
 ): string | null {
-  const storedValue = storedRow?.[field] ?? null;
+  const storedValue = findStoredRow(row, field, storedRows)?.[field] ?? null;
   if (isDeepStrictEqual(row[field], storedValue)) return null;
   if (storedValue !== null && isPrefixOfValue(cellText, field, storedValue)) {
     return `it is a prefix of the stored value ${formatValue(storedValue)}`;

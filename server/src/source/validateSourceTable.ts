@@ -78,12 +78,12 @@ function describeTruncation(
   { rowNumber, cells, isUnterminated }: SourceRecord,
   columns: Column[],
   row: SourceRow,
-  storedRow: SourceRow | undefined,
+  storedRows: SourceRow[],
 ): string[] {
   const column = columns.at(-1);
   if (!isUnterminated || column?.index !== cells.length - 1) return [];
   const cellText = String(cells.at(-1));
-  const evidence = detectTruncatedCell(cellText, column.field, row, storedRow);
+  const evidence = detectTruncatedCell(cellText, column.field, row, storedRows);
   if (evidence === null) return [];
   return [
     `row ${rowNumber}, column ${column.header}, value ${formatValue(cellText)}: ` +
@@ -119,11 +119,10 @@ export function validateSourceTable(table: SourceTable, storedRows: SourceRow[])
     const input: RowInput = Object.fromEntries(
       columns.map(({ field, index }) => [field, normalizeCell(cells[index])]),
     );
-    const storedRow = storedRowsById.get(input.id);
-    const result = sourceRowSchema.safeParse({ ...storedRow, ...input });
+    const result = sourceRowSchema.safeParse({ ...storedRowsById.get(input.id), ...input });
     if (result.success) {
       rows.push(result.data);
-      problems.push(...describeTruncation(record, columns, result.data, storedRow));
+      problems.push(...describeTruncation(record, columns, result.data, storedRows));
     } else {
       problems.push(...result.error.issues.map((issue) => describeIssue(issue, rowNumber, columns, input)));
     }

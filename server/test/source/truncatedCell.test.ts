@@ -26,6 +26,12 @@ it.each([
   );
 });
 
+it('rejects a truncated id instead of adding the offering again', () => {
+  const sheet = 'name,market,subStart,subEnd,id\n가나바이오,KOSDAQ,2026-08-31,2026-09-01,o_101';
+  const storedRows = parseSource(sheet).rows;
+  expect(() => parseSource(sheet.slice(0, -1), storedRows)).toThrow('a prefix of the stored value "o_101"');
+});
+
 it.each([
   ['finalPrice', '120'],
   ['priceBandLow,finalPrice', '10000,1200'],
