@@ -47,7 +47,7 @@ export function Button({
         <View
           style={pressed ? PRESSED_STYLE : undefined}
           className={mergeClassNames(
-            'grow flex-row items-center justify-center gap-1.5 rounded-control px-4 py-2',
+            'flex-row items-center justify-center gap-1.5 rounded-control px-4 py-2',
             isCompact ? 'min-h-11' : 'min-h-[52px]',
             backgroundClassName,
             isDisabled && 'opacity-40',
