@@ -58,6 +58,8 @@ export function ControlPanel({ onClose }: { onClose: () => void }): ReactNode {
         onChange={(isOn) => devControls.setCapturePermission(isOn ? 'granted' : 'denied')}
       />
 
+      <Button title="Run the background task" onPress={() => devControls.runBackgroundTask()} />
+
       <Text style={styles.heading}>Post a notification</Text>
       <View style={styles.row}>
         {Object.entries(SCRIPTED_NOTIFICATIONS).map(([label, notification]) => (

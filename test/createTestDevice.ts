@@ -23,7 +23,7 @@ export interface TestDeviceOptions extends Partial<PersonalData> {
   isFreshInstall?: boolean;
 }
 
-export function seedStore<Data>(storage: FakeStorage, { key, version }: StoreDefinition<Data>, data: Data) {
+function seedStore<Data>(storage: FakeStorage, { key, version }: StoreDefinition<Data>, data: Data) {
   storage.values.set(key, JSON.stringify({ version, data }));
 }
 

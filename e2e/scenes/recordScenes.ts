@@ -64,7 +64,10 @@ export const RECORD_SCENES: Scene[] = [
   {
     name: 'allocation-duplicate',
     path: '/allocation?captureId=c_holder',
-    afterLoad: ({ t, pressButton }) => pressButton(t('actions.save')),
+    async afterLoad({ page, t, pressButton }) {
+      await page.getByRole('radio', { name: t('holders.self') }).click();
+      await pressButton(t('actions.save'));
+    },
   },
   {
     name: 'allocation-unsaved',
@@ -74,6 +77,7 @@ export const RECORD_SCENES: Scene[] = [
       await pressButton(t('actions.close'));
     },
   },
+  { name: 'allocation-choose-holder', path: '/allocation?captureId=c_holder' },
   { name: 'allocation-paste', path: '/allocation?paste=true' },
   {
     name: 'allocation-paste-unrecognized',

@@ -5,7 +5,7 @@ import { calculateSaleTax } from '@/domain/sale';
 import { buildAllocation, buildSale, buildUnmatchedCapture } from '../../test/builders';
 
 export const TODAY = toKstDate(new Date());
-export const LONG_NAME =
+const LONG_NAME =
   '대한민국차세대친환경에너지저장장치및스마트물류인프라개발투자운용을위한아주긴이름의위탁관리부동산투자회사주식회사제일호사';
 
 const RECEIVED_AT = `${addDays(TODAY, -1)}T08:42:00.000Z`;

@@ -4,7 +4,7 @@ import { leadMinutesSchema } from './settings';
 
 export const MAX_QUANTITY = 1_000_000;
 export const MAX_NAME_LENGTH = 60;
-export const DEFAULT_SUBSCRIPTION_FEE = 2_000;
+const DEFAULT_SUBSCRIPTION_FEE = 2_000;
 
 export const quantitySchema = z.int().min(1).max(MAX_QUANTITY);
 

@@ -27,7 +27,8 @@ export const allocationFormSchema = z
       .min(1, 'validation.brokerageRequired')
       .max(MAX_BROKERAGE_LENGTH, 'validation.brokerageLength')
       .transform(toCanonicalBrokerage),
-    holderId: z.string().nullable(),
+    // Null is the user's own account. Undefined means that the user has yet to choose.
+    holderId: z.string().nullish().pipe(z.string('validation.holderRequired').nullable()),
     quantity: quantityInputSchema,
     alertLeadMinutes: leadMinutesSchema,
     memo: z

@@ -4,7 +4,7 @@ import { toInstant, type KstDate } from './kst';
 import { getListingDate, type Offering, type OfferingIndex } from './offering';
 import { sumSoldQuantities, type Sale } from './sale';
 
-export const GROUP_STAGES = ['upcoming', 'unscheduled', 'listed', 'withdrawn'] as const;
+const GROUP_STAGES = ['upcoming', 'unscheduled', 'listed', 'withdrawn'] as const;
 export type GroupStage = (typeof GROUP_STAGES)[number];
 
 export interface Holding {

@@ -44,6 +44,11 @@ export function getListingDate(offering: Offering | undefined): KstDate | null {
   return offering?.status === 'active' ? offering.listingDate : null;
 }
 
+/** False when the listing date is unknown, since the catalogue can learn it after the listing. */
+export function isBeforeListing(date: KstDate, offering: Offering | undefined): boolean {
+  return date < (getListingDate(offering) ?? date);
+}
+
 export function getListingInstant(offering: Offering): Date | null {
   const listingDate = getListingDate(offering);
   return listingDate === null ? null : toInstant(listingDate, offering.listingTime);

@@ -5,7 +5,7 @@ import { getListingInstant, getOfferingIndex, type Offering } from './offering';
 import type { PersonalData } from './personalData';
 
 // iOS retains at most 64 pending notification requests.
-export const MAX_SCHEDULED_ALERTS = 64;
+const MAX_SCHEDULED_ALERTS = 64;
 
 const FIRST_DAY_REMINDER_TIME = '09:00';
 const LAST_DAY_REMINDER_TIME = '14:00';

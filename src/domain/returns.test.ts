@@ -14,7 +14,7 @@ it('gives tax 720, fee 2,000 and profit 213,280 for 12 shares at 12,000 sold at 
     quantity: '12',
     unitPrice: '30,000',
     commission: '',
-    tax: null,
+    tax: '',
   };
   const fields = saleFormSchema.parse({
     ...getAllocationValues(allocation, offeringIndex),

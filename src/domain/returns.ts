@@ -28,7 +28,7 @@ export interface ReturnTotals {
   returnRate: number | null;
 }
 
-export function calculateSaleAmounts(
+function calculateSaleAmounts(
   { quantity, unitPrice, commission, tax }: Pick<Sale, 'quantity' | 'unitPrice' | 'commission' | 'tax'>,
   offerPrice: number,
   subscriptionFee: number,

@@ -21,8 +21,11 @@ export const saleFormSchema = z.object({
   unitPrice: priceInputSchema,
   offerPrice: priceInputSchema,
   commission: chargeInputSchema,
-  /** Null selects the default for the date and market. */
-  tax: chargeInputSchema.nullable(),
+  /** Empty text becomes null, which selects the default for the date and market. */
+  tax: z
+    .string()
+    .transform((text) => text.trim() || null)
+    .pipe(chargeInputSchema.nullable()),
   subscriptionFee: chargeInputSchema,
 });
 

@@ -6,7 +6,7 @@ import { isSpac, type Offering } from './offering';
 const CONSONANT_PATTERN = /[ㄱ-ㅎ]/;
 const SYLLABLE_PATTERN = /[가-힣]/;
 
-function normalizeText(text: string): string {
+function normalizeSearchText(text: string): string {
   return text.normalize('NFC').replace(/\s/g, '').toLowerCase();
 }
 
@@ -17,7 +17,7 @@ const getSearchText = memoizeByReference((offering: Offering) => ({
     ...offering.aliases,
     isSpac(offering) ? offering.name.replace('기업인수목적', '스팩') : '',
   ]
-    .map(normalizeText)
+    .map(normalizeSearchText)
     .join('\n'),
   brokerages: offering.brokerages.join('\n').toLowerCase(),
 }));
@@ -51,12 +51,12 @@ function containsMatch(text: string, matchers: CharacterMatcher[]): boolean {
 
 /** Filters by name, alias, initial consonants (ㄱㄴㅂ, also mixed with syllables) or brokerage. */
 export function searchOfferings(offerings: Offering[], queryText: string): Offering[] {
-  const query = normalizeText(queryText);
+  const query = normalizeSearchText(queryText);
   if (query === '') return offerings;
   const matchers = query
     .split('')
     .map((character, index) => createCharacterMatcher(character, index === query.length - 1));
-  const brokerageQuery = normalizeText(toCanonicalBrokerage(queryText));
+  const brokerageQuery = normalizeSearchText(toCanonicalBrokerage(queryText));
   return offerings.filter((offering) => {
     const { names, brokerages } = getSearchText(offering);
     return brokerages.includes(brokerageQuery) || containsMatch(names, matchers);

@@ -1,14 +1,7 @@
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { AppContext } from '@/services/appContext';
-import { StorageLimitError, StorageWriteError } from '@/store/createPersistedStore';
 import { useAppContext } from './useAppContext';
-import { useToast } from './useToast';
-
-function getErrorKey(error: unknown): 'storageLimit' | 'saveFailed' | 'actionFailed' {
-  if (error instanceof StorageLimitError) return 'storageLimit';
-  return error instanceof StorageWriteError ? 'saveFailed' : 'actionFailed';
-}
+import { useFailureToast } from './useFailureToast';
 
 /**
  * Binds an asynchronous user action to the app context.
@@ -18,8 +11,7 @@ export function useAction<Arguments extends unknown[]>(
   action: (context: AppContext, ...actionArguments: Arguments) => Promise<unknown>,
 ): (...actionArguments: Arguments) => Promise<void> {
   const context = useAppContext();
-  const showToast = useToast();
-  const { t } = useTranslation();
+  const showFailure = useFailureToast();
   const isRunningRef = useRef(false);
 
   return async (...actionArguments) => {
@@ -28,7 +20,7 @@ export function useAction<Arguments extends unknown[]>(
     try {
       await action(context, ...actionArguments);
     } catch (error) {
-      showToast({ tone: 'danger', message: t(`errors.${getErrorKey(error)}`) });
+      showFailure(error);
     } finally {
       isRunningRef.current = false;
     }

@@ -7,7 +7,7 @@ export interface LeaveGuard {
   confirmLeave: () => void;
   cancelLeave: () => void;
   /** Leaves without asking, after a save. A second call, from a double tap, does nothing. */
-  leaveOnce: (navigateAway: () => void) => void;
+  leaveScreenOnce: (navigateAway: () => void) => void;
 }
 
 /** Intercepts every way of leaving the screen, Android back and the swipe included, while `isDirty`. */
@@ -28,7 +28,7 @@ export function useLeaveGuard(isDirty: boolean): LeaveGuard {
       if (blockedAction) navigation.dispatch(blockedAction);
     },
     cancelLeave: () => setBlockedAction(null),
-    leaveOnce: (navigateAway) => {
+    leaveScreenOnce: (navigateAway) => {
       if (isLeavingRef.current) return;
       isLeavingRef.current = true;
       navigateAway();

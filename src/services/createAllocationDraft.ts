@@ -1,6 +1,7 @@
 import type { Allocation } from '@/domain/allocation';
 import type { AllocationFormValues } from '@/domain/allocationForm';
 import { findUnmatchedCapture, type UnmatchedCapture } from '@/domain/capture/capturedMessage';
+import { listAccountHolderIds } from '@/domain/capture/rules/accounts';
 import { toIntegerInput } from '@/domain/numberInput';
 import { getOfferingIndex } from '@/domain/offering';
 import type { AppContext } from './appContext';
@@ -12,6 +13,20 @@ export interface AllocationDraft {
   values: AllocationFormValues;
   original?: Allocation;
   capture?: UnmatchedCapture;
+}
+
+/** Returns undefined when the user must choose. */
+function findCaptureHolderId(
+  allocations: Allocation[],
+  capture: UnmatchedCapture,
+): string | null | undefined {
+  const holderIds = listAccountHolderIds(allocations, { ...capture, brokerage: capture.parsedBrokerage });
+  if (capture.reason === 'unknownHolder' || holderIds.length > 1) return undefined;
+  if (holderIds.length === 1) return holderIds[0];
+  const hasFamilyAccount = allocations.some(
+    ({ brokerage, holderId }) => brokerage === capture.parsedBrokerage && holderId !== null,
+  );
+  return hasFamilyAccount ? undefined : null;
 }
 
 /** Returns the form's initial state, or null when `source` names a record that does not exist. */
@@ -44,7 +59,7 @@ export function createAllocationDraft(
   const values = {
     stock: { offeringId: offering?.id ?? null, nameText: offering?.name ?? capture?.parsedName ?? '' },
     brokerage: capture?.parsedBrokerage ?? '',
-    holderId: null,
+    holderId: capture ? findCaptureHolderId(allocations, capture) : null,
     quantity: toIntegerInput(capture?.parsedQuantity),
     alertLeadMinutes: settings.defaultLeadMinutes,
     memo: '',

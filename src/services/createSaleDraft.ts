@@ -1,6 +1,7 @@
 import { getStockKey } from '@/domain/allocation';
 import { listHoldings, type Holding } from '@/domain/allocationGroups';
 import { findUnmatchedCapture, type UnmatchedCapture } from '@/domain/capture/capturedMessage';
+import { selectAccountAllocations } from '@/domain/capture/rules/accounts';
 import { toKstDate } from '@/domain/kst';
 import { toIntegerInput } from '@/domain/numberInput';
 import { getOfferingIndex, type OfferingIndex } from '@/domain/offering';
@@ -22,7 +23,7 @@ export interface SaleDraft extends DraftContent {
   capture?: UnmatchedCapture;
 }
 
-function draftFromAllocation(
+function createDraftFromAllocation(
   holdings: Holding[],
   allocationId: string | undefined,
   original: Sale | undefined,
@@ -42,12 +43,12 @@ function draftFromAllocation(
       quantity: toIntegerInput(original?.quantity ?? holding.remainingQuantity),
       unitPrice: toIntegerInput(original?.unitPrice),
       commission: toIntegerInput(original?.commission),
-      tax: hasCustomTax ? toIntegerInput(original.tax) : null,
+      tax: hasCustomTax ? toIntegerInput(original.tax) : '',
     },
   };
 }
 
-function draftFromCapture(
+function createDraftFromCapture(
   holdings: Holding[],
   capture: UnmatchedCapture,
   offeringIndex: OfferingIndex,
@@ -55,19 +56,26 @@ function draftFromCapture(
   const offeringHoldings = holdings.filter(
     ({ allocation }) => capture.offeringId !== null && allocation.offeringId === capture.offeringId,
   );
-  const soleHolding = offeringHoldings.length === 1 ? offeringHoldings[0] : undefined;
+  const brokerage = capture.parsedBrokerage;
+  const [likelyAllocation, alternative] = selectAccountAllocations(
+    holdings.map(({ allocation }) => allocation),
+    { brokerage, maskedAccount: capture.maskedAccount },
+    offeringHoldings
+      .map(({ allocation }) => allocation)
+      .filter((allocation) => allocation.brokerage === brokerage),
+  );
   return {
     candidates:
       offeringHoldings.length > 0
         ? offeringHoldings
         : holdings.filter(({ remainingQuantity }) => remainingQuantity > 0),
     values: {
-      ...getAllocationValues(soleHolding?.allocation, offeringIndex),
+      ...getAllocationValues(alternative ? undefined : likelyAllocation, offeringIndex),
       date: toKstDate(new Date(capture.receivedAt)),
       quantity: toIntegerInput(capture.parsedQuantity),
       unitPrice: toIntegerInput(capture.parsedUnitPrice),
       commission: '',
-      tax: null,
+      tax: '',
     },
   };
 }
@@ -82,8 +90,13 @@ export function createSaleDraft(context: AppContext, source: SaleDraftSource): S
   const holdings = listHoldings(allocations, otherSales, offeringIndex);
 
   const content = capture
-    ? draftFromCapture(holdings, capture, offeringIndex)
-    : draftFromAllocation(holdings, original?.allocationId ?? source.allocationId, original, offeringIndex);
+    ? createDraftFromCapture(holdings, capture, offeringIndex)
+    : createDraftFromAllocation(
+        holdings,
+        original?.allocationId ?? source.allocationId,
+        original,
+        offeringIndex,
+      );
   return (
     content && { ...content, saleId: original?.id ?? context.cryptoProvider.generateId(), original, capture }
   );

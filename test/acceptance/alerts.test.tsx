@@ -2,7 +2,14 @@ import { act, screen } from 'expo-router/testing-library';
 import { buildOffering } from '../buildOffering';
 import { buildAllocation } from '../builders';
 import { createTestDevice } from '../createTestDevice';
-import { launchApp, pressButton, pressElement, renderApp, returnToForeground } from '../renderApp';
+import {
+  advanceTime,
+  launchApp,
+  pressButton,
+  pressElement,
+  renderApp,
+  returnToForeground,
+} from '../renderApp';
 
 const LISTING_TOMORROW = {
   offerings: [buildOffering({ listingDate: '2026-09-03' })],
@@ -120,6 +127,32 @@ it("opens a tapped notification's screen from a cold start", async () => {
   await launchApp(device);
 
   expect(screen.getByRole('button', { name: 'Add my allocation' })).toBeVisible();
+});
+
+describe('a notification tap while a form is open', () => {
+  async function tapOverForm({ hasUnsavedChanges }: { hasUnsavedChanges: boolean }) {
+    const { alertScheduler } = await renderApp('/my-ipos', LISTING_TOMORROW);
+    await pressButton(/샘플증권/);
+    if (hasUnsavedChanges) await pressElement('checkbox', '30 min');
+    act(() => alertScheduler.tapNotification('/inbox'));
+    await advanceTime();
+  }
+
+  it('leaves no stale form beneath the opened screen', async () => {
+    await tapOverForm({ hasUnsavedChanges: false });
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('heading', { name: 'My IPOs' })).toBeVisible();
+  });
+
+  it('opens the screen once the user agrees to discard unsaved changes', async () => {
+    await tapOverForm({ hasUnsavedChanges: true });
+
+    await pressButton('Leave');
+
+    expect(screen.getByRole('heading', { name: 'Capture inbox' })).toBeVisible();
+  });
 });
 
 it('lists the upcoming alerts in Diagnostics', async () => {

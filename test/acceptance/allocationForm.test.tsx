@@ -1,5 +1,5 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
-import { buildAllocation, buildSale } from '../builders';
+import { buildAllocation, buildSale, buildUnmatchedCapture } from '../builders';
 import type { TestDeviceOptions } from '../createTestDevice';
 import { advanceTime, enterText, pressButton, renderApp, selectOption } from '../renderApp';
 
@@ -78,6 +78,29 @@ it('refuses a quantity below the sold quantity', async () => {
 
   expect(screen.getByText('Cannot be less than the 5 shares already sold.')).toBeVisible();
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
+describe('an inbox item with an account number', () => {
+  function reviewCapture(reason: 'quantityMismatch' | 'unknownHolder', maskedAccount: string) {
+    return renderApp('/allocation?captureId=c_1', {
+      holders: [{ id: 'h_1', name: 'Spouse' }],
+      allocations: [buildAllocation({ holderId: 'h_1', maskedAccount: '22**-01' })],
+      captures: [buildUnmatchedCapture({ offeringId: 'o_101', reason, maskedAccount })],
+    });
+  }
+
+  it("preselects a known account's holder", async () => {
+    await reviewCapture('quantityMismatch', '22**-01');
+
+    expect(screen.getByRole('radio', { name: 'Spouse' })).toBeChecked();
+  });
+
+  it('cannot be saved until the holder of an unknown account is chosen', async () => {
+    await reviewCapture('unknownHolder', '33**-01');
+
+    expect(screen.getByText('Choose whose account this is.')).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  });
 });
 
 describe('a duplicate', () => {

@@ -114,7 +114,7 @@ it("opens an offering's detail from the day's list", async () => {
   expect(screen.getByRole('heading', { name: '가나바이오' })).toBeVisible();
 });
 
-it('says so when a month is empty', async () => {
+it('shows the empty state for a month without events', async () => {
   await renderApp('/');
 
   await pressButton('Next month');

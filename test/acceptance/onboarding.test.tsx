@@ -1,4 +1,5 @@
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
+import { DeviceEventEmitter } from 'react-native';
 import { createTestDevice } from '../createTestDevice';
 import {
   IS_ANDROID,
@@ -66,6 +67,18 @@ it('check 1: shows the empty state on My IPOs after onboarding', async () => {
 
   expect(screen.getByText(/^No allocations yet — /)).toBeVisible();
 });
+
+if (IS_ANDROID) {
+  it('check 1: Android back leads to the disclaimer and not past it', async () => {
+    await installApp();
+    await acceptDisclaimer();
+
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    expect(screen.getByRole('checkbox', { name: 'I have read and accept this' })).toBeVisible();
+  });
+}
 
 it('does not repeat onboarding after a restart', async () => {
   const device = await installApp();

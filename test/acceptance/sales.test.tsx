@@ -80,6 +80,7 @@ it("records an inbox sale under the chosen holder's allocation", async () => {
       buildUnmatchedCapture({
         messageType: 'sale',
         reason: 'unknownHolder',
+        receivedAt: '2026-09-10T00:05:00Z',
         offeringId: 'o_101',
         parsedUnitPrice: 30_000,
       }),
@@ -94,6 +95,25 @@ it("records an inbox sale under the chosen holder's allocation", async () => {
     sales: [{ allocationId: 'a_2', quantity: 3, unitPrice: 30_000 }],
     captures: [{ status: 'matched' }],
   });
+});
+
+it("does not preselect an allocation that an inbox sale's account rules out", async () => {
+  await renderApp('/sale?captureId=c_1', {
+    allocations: [buildAllocation({ maskedAccount: '11**-01' })],
+    captures: [buildUnmatchedCapture({ messageType: 'sale', offeringId: 'o_101', maskedAccount: '22**-01' })],
+  });
+
+  expect(screen.getByText('Choose an allocation')).toBeVisible();
+});
+
+it('refuses a date before the listing', async () => {
+  await renderApp('/sale?saleId=s_1', SOLD_HOLDING);
+
+  await pressButton(/^Sale date/);
+  await pressElement('radio', 'Wednesday, September 9');
+
+  expect(screen.getByText('A sale cannot be dated before the listing.')).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });
 
 describe('with an unknown offer price', () => {

@@ -48,6 +48,16 @@ it('gives a new allocation the default lead times', async () => {
   expect(screen.getByRole('checkbox', { checked: false })).toHaveTextContent('30 min');
 });
 
+it('keeps a change made while the previous one is still reconciling', async () => {
+  const device = await renderApp('/settings');
+  jest.spyOn(device.alertScheduler, 'configureChannels').mockReturnValue(new Promise(() => undefined));
+
+  await pressElement('checkbox', '30 min');
+  await pressElement('checkbox', '15 min');
+
+  expect(device.readStoredData().settings.defaultLeadMinutes).toEqual([5]);
+});
+
 describe('"Delete all my data"', () => {
   async function deleteAllData() {
     const device = await renderApp('/offering/o_101', {

@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import type { LeaveGuard } from '@/hooks/useLeaveGuard';
-import { Screen, ScrollContent } from './Screen';
+import { Screen } from './Screen';
+import { ScrollContent } from './ScrollContent';
 import { ScreenHeader } from './ScreenHeader';
 
 interface Props {

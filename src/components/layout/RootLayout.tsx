@@ -3,6 +3,7 @@ import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
+import { colorScheme as nativeColorScheme } from 'nativewind';
 import { useEffect, type ReactNode } from 'react';
 import { RecoveryScreen } from '@/components/features/errors/RecoveryScreen';
 import { useAppLifecycle } from '@/hooks/useAppLifecycle';
@@ -42,8 +43,12 @@ function GuardedStack(): ReactNode {
 export function RootLayout(): ReactNode {
   const { colors, colorScheme } = useTheme();
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const theme = usePersonalData(({ settings }) => settings.theme);
   const storeStatus = useHydration();
   const isLoaded = storeStatus !== 'loading' && (areFontsLoaded || fontError !== null);
+
+  // System menus, pickers and the share sheet follow the chosen theme too.
+  useEffect(() => nativeColorScheme.set(theme), [theme]);
 
   // The splash screen stays until the stored theme is known, so the wrong one never flashes.
   useEffect(() => {

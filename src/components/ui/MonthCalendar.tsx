@@ -44,9 +44,9 @@ export function MonthCalendar({ month, onMonthChange, ...dayOptions }: Props): R
     .runOnJS(true)
     .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
     .failOffsetY([-SWIPE_DISTANCE, SWIPE_DISTANCE])
-    .onEnd(({ translationX, velocityX }) =>
-      onMonthChange(shiftMonth(month, (translationX || velocityX) < 0 ? 1 : -1)),
-    );
+    .onEnd(({ translationX, velocityX }, isCompleted) => {
+      if (isCompleted) onMonthChange(shiftMonth(month, (translationX || velocityX) < 0 ? 1 : -1));
+    });
 
   function selectToday(): void {
     onMonthChange(getMonth(dayOptions.today));

@@ -3,6 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@/hooks/useTheme';
 import { FONT_FAMILIES, RADII, TYPE_SCALE, withOpacity } from '@/lib/theme';
 import { Badge } from './Badge';
@@ -12,7 +13,7 @@ import { ListRow } from './ListRow';
 import { MAX_FONT_SCALE } from './Text';
 import { ThemeScope } from './ThemeScope';
 
-// The list is positioned from the field's coordinates, which are final only after the screen has slid in.
+// The list takes its width from the field, which is measured once the screen has slid in.
 const SCREEN_TRANSITION_MS = 550;
 
 export interface SelectOption {
@@ -49,6 +50,7 @@ export function SelectField<Option extends SelectOption>({
   ...fieldProps
 }: Props<Option>): ReactNode {
   const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
   const dropdownRef = useRef<IDropdownRef>(null);
 
   useEffect(() => {
@@ -90,10 +92,15 @@ export function SelectField<Option extends SelectOption>({
         autoScroll={false}
         inverted={false}
         activeColor={colors.background}
-        backgroundColor={withOpacity(colors.scrim, 0.25)}
+        backgroundColor={withOpacity(colors.scrim, 0.6)}
         fontFamily={selectedOption ? FONT_FAMILIES.semibold : FONT_FAMILIES.normal}
         style={[boxStyle, fieldProps.error !== undefined && { borderColor: colors.danger }]}
-        containerStyle={[boxStyle, { marginTop: 4, overflow: 'hidden' }]}
+        // Pinned to the top of the screen, where the keyboard cannot cover the search results.
+        mode="modal"
+        containerStyle={[
+          boxStyle,
+          { position: 'absolute', top: insets.top + 12, maxHeight: '50%', overflow: 'hidden' },
+        ]}
         placeholderStyle={textStyle}
         selectedTextStyle={textStyle}
         selectedTextProps={{ maxFontSizeMultiplier: MAX_FONT_SCALE }}

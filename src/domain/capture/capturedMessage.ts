@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-export const reviewReasonSchema = z.enum([
+const reviewReasonSchema = z.enum([
   // Found in the message itself.
   'truncated',
   'provisional',

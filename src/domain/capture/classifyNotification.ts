@@ -1,5 +1,5 @@
 import { toKstDate, type KstDate } from '../kst';
-import type { Offering } from '../offering';
+import { isBeforeListing, type Offering } from '../offering';
 import type { ReviewReason } from './capturedMessage';
 import type { BrokerageMessage, Classification, MessageFields } from './classification';
 import { isPlausibleSalePrice } from './isPlausibleSalePrice';
@@ -35,8 +35,7 @@ function classifyMatchedMessage(message: ParsedMessage, offering: Offering, date
     return { ...fields, kind: quantity === 0 ? 'zeroAllocation' : 'allocation', brokerage, quantity };
   }
   if (unitPrice === null) return requestReview(fields, 'missingField');
-  // An unknown listing date is accepted, because the catalogue can learn it after the listing.
-  if (date < (offering.listingDate ?? date)) return requestReview(fields, 'ambiguous');
+  if (isBeforeListing(date, offering)) return requestReview(fields, 'ambiguous');
   if (!isPlausibleSalePrice(message, offering, date)) return requestReview(fields, 'implausiblePrice');
   return { ...fields, kind: 'sale', brokerage, quantity, unitPrice };
 }

@@ -1,21 +1,23 @@
 import type { KstDate } from '../kst';
 import type { Offering } from '../offering';
+import { getListingDayLimits } from '../offeringPrices';
 import type { ParsedMessage } from './parsing/parsedMessage';
 
-// Multiples of the offer price. The first range is the exchange's limit; the second is a heuristic.
-const LISTING_DAY_RANGE = { minimum: 0.6, maximum: 4 };
-const LATER_RANGE = { minimum: 0.25, maximum: 10 };
+// Heuristic multiples of the offer price, for days on which the listing-day limits do not apply.
+const MIN_MULTIPLE = 0.25;
+const MAX_MULTIPLE = 10;
 
 /** Any price is plausible for an offering without a final price. */
 export function isPlausibleSalePrice(
   { quantity, unitPrice, priceMayBeTotal }: ParsedMessage,
-  { finalPrice, listingDate, market }: Offering,
+  offering: Offering,
   date: KstDate,
 ): boolean {
+  const { finalPrice, listingDate } = offering;
   if (finalPrice === null || unitPrice === null || quantity === null) return true;
-  const { minimum, maximum } = date === listingDate && market !== 'KONEX' ? LISTING_DAY_RANGE : LATER_RANGE;
-  const isInRange = (price: number): boolean =>
-    price / finalPrice >= minimum && price / finalPrice <= maximum;
+  const limits = date === listingDate ? getListingDayLimits(offering) : null;
+  const { low, high } = limits ?? { low: finalPrice * MIN_MULTIPLE, high: finalPrice * MAX_MULTIPLE };
+  const isInRange = (price: number): boolean => price >= low && price <= high;
   const isPlausibleAsTotal = quantity > 1 && unitPrice % quantity === 0 && isInRange(unitPrice / quantity);
   return isInRange(unitPrice) && !(priceMayBeTotal && isPlausibleAsTotal);
 }

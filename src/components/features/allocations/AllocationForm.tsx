@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { CaptureText } from '@/components/features/inbox/CaptureText';
@@ -34,7 +34,7 @@ export function AllocationForm({
   const [isPasteSheetOpen, setIsPasteSheetOpen] = useState(startsWithPaste);
   const [isFromMessage, setIsFromMessage] = useState(capture !== undefined);
 
-  const { control, formState, handleSubmit, setValue } = useForm({
+  const { control, formState, handleSubmit, setValue, trigger } = useForm({
     resolver: zodResolver(allocationFormSchema),
     defaultValues: draft.values,
     mode: 'onChange',
@@ -47,6 +47,9 @@ export function AllocationForm({
 
   const soldQuantity = usePersonalData(({ sales }) => getSoldQuantity(sales, allocationId));
   const isBelowSold = (parseIntegerInput(useWatch({ control, name: 'quantity' })) ?? 0) < soldQuantity;
+
+  // A merge of two rows can leave a memo above the limit, which must not disable Save without a message.
+  useEffect(() => void trigger('memo'), [trigger]);
 
   function fillFromMessage({ offeringId, stockName, brokerage, quantity }: PastedFields): void {
     const nameText = offeringIndex.get(offeringId)?.name ?? stockName;

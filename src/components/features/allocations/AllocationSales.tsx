@@ -7,25 +7,31 @@ import { Field } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import type { Allocation } from '@/domain/allocation';
+import { isBeforeListing } from '@/domain/offering';
 import { getSoldQuantity } from '@/domain/sale';
+import { useAmountMask } from '@/hooks/useAmountMask';
+import { useToday } from '@/hooks/useClock';
 import { useFormatter } from '@/hooks/useFormatter';
-import { usePersonalData } from '@/hooks/useStores';
+import { useOfferingIndex, usePersonalData } from '@/hooks/useStores';
 import { joinParts } from '@/lib/joinParts';
 
 export function AllocationSales({ allocation }: { allocation: Allocation }): ReactNode {
   const { t } = useTranslation();
   const { formatShares, formatWon, formatDate } = useFormatter();
+  const maskAmount = useAmountMask();
+  const isUnlisted = isBeforeListing(useToday(), useOfferingIndex().get(allocation.offeringId));
   const sales = usePersonalData((data) => data.sales).filter(
     ({ allocationId }) => allocationId === allocation.id,
   );
 
+  if (isUnlisted && sales.length === 0) return null;
   return (
     <Field label={t('allocation.sales')}>
       <RowCard>
         {sales.map(({ id, date, quantity, unitPrice, source }) => (
           <ListRow
             key={id}
-            title={`${formatShares(quantity)} × ${formatWon(unitPrice)}`}
+            title={`${formatShares(quantity)} × ${maskAmount(formatWon(unitPrice))}`}
             caption={joinParts([formatDate(date, 'shortWithYear'), t(`source.${source}`)])}
             hasChevron
             onPress={() => router.navigate({ pathname: '/sale', params: { saleId: id } })}

@@ -8,7 +8,7 @@ import { Field } from '@/components/ui/Field';
 import { usePersonalData } from '@/hooks/useStores';
 
 interface Props {
-  value: string | null;
+  value: string | null | undefined;
   onChange: (holderId: string | null) => void;
   maskedAccount: string | null | undefined;
 }
@@ -21,6 +21,7 @@ export function HolderField({ value, onChange, maskedAccount }: Props): ReactNod
   return (
     <Field
       label={t('holders.field')}
+      error={value === undefined ? t('validation.holderRequired') : undefined}
       hint={maskedAccount ? t('holders.account', { maskedAccount }) : undefined}
     >
       <View className="flex-row flex-wrap gap-2">

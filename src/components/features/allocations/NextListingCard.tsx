@@ -74,7 +74,10 @@ export function NextListingCard({ groups }: { groups: AllocationGroup[] }): Reac
   const { formatShares, formatWon } = useFormatter();
   const maskAmount = useAmountMask();
   const now = useCurrentMinute();
-  const pendingGroups = groups.filter(({ stage }) => stage === 'upcoming' || stage === 'unscheduled');
+  // A free-text stock never gets a listing date, so it is not waiting for one.
+  const pendingGroups = groups.filter(
+    ({ offering, stage }) => offering && (stage === 'upcoming' || stage === 'unscheduled'),
+  );
   const { quantity, cost } = sumHoldings(pendingGroups.flatMap(({ holdings }) => holdings));
   const nextListing = findNextListing(pendingGroups, now);
 

@@ -29,7 +29,7 @@ export function useAllocationActions(
   const [duplicate, setDuplicate] = useState<Duplicate | null>(null);
 
   function returnToMyIpos(message: string): void {
-    leaveGuard.leaveOnce(() => router.dismissTo('/my-ipos'));
+    leaveGuard.leaveScreenOnce(() => router.dismissTo('/my-ipos'));
     showToast({ tone: 'success', message });
   }
 

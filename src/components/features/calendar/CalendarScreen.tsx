@@ -3,12 +3,10 @@ import Star from 'lucide-react-native/icons/star';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  CatalogueRefreshControl,
-  CatalogueUnavailable,
-  StaleCatalogueBanner,
-} from '@/components/features/offerings/CatalogueStatus';
-import { ScrollContent, TabScreen } from '@/components/layout/Screen';
+import { CatalogueRefreshControl } from '@/components/features/offerings/CatalogueRefreshControl';
+import { CatalogueUnavailable, StaleCatalogueBanner } from '@/components/features/offerings/CatalogueStatus';
+import { ScrollContent } from '@/components/layout/ScrollContent';
+import { TabScreen } from '@/components/layout/TabScreen';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';

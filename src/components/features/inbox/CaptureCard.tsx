@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { IconTile } from '@/components/ui/IconTile';
+import { InlineMessage } from '@/components/ui/InlineMessage';
 import { ListRow } from '@/components/ui/ListRow';
 import type { UnmatchedCapture } from '@/domain/capture/capturedMessage';
 import { useAction } from '@/hooks/useAction';
@@ -32,6 +33,8 @@ export function CaptureCard({ capture }: { capture: UnmatchedCapture }): ReactNo
   const [isConfirmingDismissal, setIsConfirmingDismissal] = useState(false);
   const { id, parsedName, parsedQuantity, parsedBrokerage, receivedAt } = capture;
   const isSale = capture.messageType === 'sale';
+  const isZeroAllocation = !isSale && parsedQuantity === 0;
+  const formHref = { pathname: isSale ? '/sale' : '/allocation', params: { captureId: id } };
 
   const confirmDismissal = useAction((context) => {
     setIsConfirmingDismissal(false);
@@ -50,6 +53,7 @@ export function CaptureCard({ capture }: { capture: UnmatchedCapture }): ReactNo
         className="min-h-0 p-0"
       />
       <CaptureText capture={capture} />
+      {isZeroAllocation && <InlineMessage color="warning" message={t('inbox.zeroQuantity')} />}
       <View className="flex-row gap-2">
         <Button
           isCompact
@@ -60,10 +64,8 @@ export function CaptureCard({ capture }: { capture: UnmatchedCapture }): ReactNo
         />
         <Button
           isCompact
-          label={t(`inbox.actions.${getActionKey(capture)}`)}
-          onPress={() =>
-            router.navigate({ pathname: isSale ? '/sale' : '/allocation', params: { captureId: id } })
-          }
+          label={isZeroAllocation ? t('returns.openMyIpos') : t(`inbox.actions.${getActionKey(capture)}`)}
+          onPress={() => (isZeroAllocation ? router.dismissTo('/my-ipos') : router.navigate(formHref))}
           className="flex-1"
         />
       </View>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RowCard } from '@/components/ui/Card';
 import { StatisticsRow } from '@/components/ui/StatisticsRow';
-import type { KstDate } from '@/domain/kst';
+import { getYear, type KstDate } from '@/domain/kst';
 import { getListingDate, type Offering } from '@/domain/offering';
 import { getExpectedPrice } from '@/domain/offeringPrices';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -23,13 +23,14 @@ export const OfferingCard = memo(function OfferingCard({
   const { competition, lockup } = useDemandStatistics(offering);
   const price = getExpectedPrice(offering);
   const listingDate = getListingDate(offering);
+  const isPastYear = getYear(offering.subEnd) < getYear(today);
 
   const dateText =
     listingDate !== null && offering.subEnd < today
       ? t('offerings.listingOn', {
           date: formatDate(listingDate, listingDate < today ? 'shortWithYear' : 'short'),
         })
-      : `${formatDate(offering.subStart, 'short')} – ${formatDate(offering.subEnd, 'short')}`;
+      : `${formatDate(offering.subStart, isPastYear ? 'shortWithYear' : 'short')} – ${formatDate(offering.subEnd, 'short')}`;
   const priceStatistic = {
     label: t(offering.finalPrice === null ? 'offering.priceBand' : 'offering.price'),
     value: price ? formatWonRange(price) : t('common.undecided'),

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Screen, ScrollContent } from '@/components/layout/Screen';
+import { Screen } from '@/components/layout/Screen';
+import { ScrollContent } from '@/components/layout/ScrollContent';
 import { mergeClassNames } from '@/lib/mergeClassNames';
 import { OnboardingHero, type OnboardingStep } from './OnboardingHero';
 

@@ -5,17 +5,16 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TabScreen } from '@/components/layout/Screen';
+import { TabScreen } from '@/components/layout/TabScreen';
 import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { getMonth, getYear } from '@/domain/kst';
-import { useAction } from '@/hooks/useAction';
+import { useChangeSettings } from '@/hooks/useChangeSettings';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useRealizedSales } from '@/hooks/useRecords';
 import { usePersonalData } from '@/hooks/useStores';
-import { updateSettings } from '@/services/settings';
 import { YearReport } from './YearReport';
 
 export function ReturnsScreen(): ReactNode {
@@ -23,7 +22,7 @@ export function ReturnsScreen(): ReactNode {
   const { formatDate } = useFormatter();
   const realizedSales = useRealizedSales();
   const hideAmounts = usePersonalData(({ settings }) => settings.hideAmounts);
-  const changeSettings = useAction(updateSettings);
+  const changeSettings = useChangeSettings();
   const [pickedMonth, setPickedMonth] = useState<string>();
   const [isPickingYear, setIsPickingYear] = useState(false);
   const latestSale = realizedSales.at(-1)?.sale;

@@ -25,9 +25,9 @@ function FieldPair({ children: [left, right] }: { children: [ReactNode, ReactNod
 
 export function SaleAmountFields({ control, market, quantityError }: Props): ReactNode {
   const { t } = useTranslation();
-  const [date, quantity, unitPrice, offerPrice, tax] = useWatch({
+  const [date, quantity, unitPrice, offerPrice] = useWatch({
     control,
-    name: ['date', 'quantity', 'unitPrice', 'offerPrice', 'tax'],
+    name: ['date', 'quantity', 'unitPrice', 'offerPrice'],
   });
   const defaultTax = calculateSaleTax(
     { date, quantity: parseIntegerInput(quantity) ?? 0, unitPrice: parseIntegerInput(unitPrice) ?? 0 },
@@ -54,7 +54,7 @@ export function SaleAmountFields({ control, market, quantityError }: Props): Rea
           {...wonFieldProps}
           name="tax"
           label={t('sale.tax')}
-          value={tax ?? toIntegerInput(defaultTax)}
+          placeholder={toIntegerInput(defaultTax)}
           hint={t('sale.taxHint', { rate: (getTaxBasisPoints(date, market) / 100).toFixed(2) })}
         />
       </FieldPair>

@@ -9,16 +9,17 @@ import { MonthCalendar } from '@/components/ui/MonthCalendar';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { getMonth, type KstDate } from '@/domain/kst';
+import { isBeforeListing, type Offering } from '@/domain/offering';
 import { useToday } from '@/hooks/useClock';
 import { useFormatter } from '@/hooks/useFormatter';
 
-export function SaleDateField({
-  value,
-  onChange,
-}: {
+interface Props {
+  offering: Offering | undefined;
   value: KstDate;
   onChange: (date: KstDate) => void;
-}): ReactNode {
+}
+
+export function SaleDateField({ offering, value, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const today = useToday();
@@ -31,7 +32,10 @@ export function SaleDateField({
   }
 
   return (
-    <Field label={t('sale.date')}>
+    <Field
+      label={t('sale.date')}
+      error={isBeforeListing(value, offering) ? t('validation.beforeListing') : undefined}
+    >
       <Touchable
         aria-label={`${t('sale.date')}: ${formatDate(value, 'full')}`}
         onPress={() => setVisibleMonth(getMonth(value))}

@@ -7,6 +7,7 @@ import { CaptureText } from '@/components/features/inbox/CaptureText';
 import { FormScreen } from '@/components/layout/FormScreen';
 import type { Holding } from '@/domain/allocationGroups';
 import { parseIntegerInput } from '@/domain/numberInput';
+import { isBeforeListing } from '@/domain/offering';
 import { getAllocationValues, saleFormSchema, type SaleFields } from '@/domain/saleForm';
 import { useAction } from '@/hooks/useAction';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -40,6 +41,7 @@ export function SaleForm({ draft }: { draft: SaleDraft }): ReactNode {
   const holding = candidates.find(({ allocation }) => allocation.id === values.allocationId);
   const exceedsHolding =
     holding !== undefined && (parseIntegerInput(values.quantity ?? '') ?? 0) > holding.remainingQuantity;
+  const offering = holding && offeringIndex.get(holding.allocation.offeringId);
 
   function describeExcess(availableQuantity: number): string {
     return t('validation.exceedsHolding', { shares: formatShares(availableQuantity) });
@@ -53,7 +55,7 @@ export function SaleForm({ draft }: { draft: SaleDraft }): ReactNode {
   }
 
   function closeForm(message: string): void {
-    leaveGuard.leaveOnce(() => router.back());
+    leaveGuard.leaveScreenOnce(() => router.back());
     showToast({ tone: 'success', message });
   }
 
@@ -71,7 +73,7 @@ export function SaleForm({ draft }: { draft: SaleDraft }): ReactNode {
   return (
     <FormScreen
       title={t(original ? 'sale.editTitle' : 'sale.record')}
-      canSave={formState.isValid && !exceedsHolding}
+      canSave={formState.isValid && !exceedsHolding && !isBeforeListing(dateField.value, offering)}
       onSave={handleSubmit((fields) => submitFields(fields))}
       leaveGuard={leaveGuard}
       deletion={
@@ -83,10 +85,10 @@ export function SaleForm({ draft }: { draft: SaleDraft }): ReactNode {
       }
     >
       <SaleAllocationField candidates={candidates} value={holding} onChange={selectHolding} />
-      <SaleDateField value={dateField.value} onChange={dateField.onChange} />
+      <SaleDateField offering={offering} value={dateField.value} onChange={dateField.onChange} />
       <SaleAmountFields
         control={control}
-        market={holding && offeringIndex.get(holding.allocation.offeringId)?.market}
+        market={offering?.market}
         quantityError={exceedsHolding ? describeExcess(holding.remainingQuantity) : undefined}
       />
       {validFields && <SalePreview edit={{ saleId, fields: validFields }} />}

@@ -6,7 +6,8 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Moon from 'lucide-react-native/icons/moon';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen, ScrollContent } from '@/components/layout/Screen';
+import { Screen } from '@/components/layout/Screen';
+import { ScrollContent } from '@/components/layout/ScrollContent';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { Button } from '@/components/ui/Button';
 import { RowCard } from '@/components/ui/Card';
@@ -19,6 +20,7 @@ import { useAppContext } from '@/hooks/useAppContext';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useDeviceState, usePersonalData } from '@/hooks/useStores';
 import { useToast } from '@/hooks/useToast';
+import { sendTestAlert } from '@/services/sendTestAlert';
 import { AlertPermissionRow, AutoCaptureRow, CapturePermissionRow } from './PermissionRows';
 import { UpcomingAlerts } from './UpcomingAlerts';
 
@@ -49,13 +51,8 @@ export function DiagnosticsScreen(): ReactNode {
   const helpTopics = captureSource ? [...CAPTURE_HELP_TOPICS, ...ALERT_HELP_TOPICS] : ALERT_HELP_TOPICS;
   const openAppSettings = useAction(() => openSettings());
 
-  const sendTestAlert = useAction(async ({ alertScheduler }) => {
-    const content = {
-      title: t('notifications.testTitle'),
-      body: t('notifications.testBody'),
-      route: '/diagnostics',
-    };
-    await alertScheduler.presentNotification(content, 'alert');
+  const handleTestAlert = useAction(async (context) => {
+    await sendTestAlert(context);
     showToast({ tone: 'success', message: t('diagnostics.testSent') });
   });
 
@@ -74,7 +71,7 @@ export function DiagnosticsScreen(): ReactNode {
           icon={BellRing}
           label={t('diagnostics.sendTest')}
           isDisabled={!canAlert}
-          onPress={sendTestAlert}
+          onPress={handleTestAlert}
         />
         <UpcomingAlerts />
         <SectionHeader title={t('diagnostics.helpTitle')} />

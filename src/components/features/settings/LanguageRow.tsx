@@ -6,14 +6,13 @@ import { ListRow } from '@/components/ui/ListRow';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { Text } from '@/components/ui/Text';
 import { settingsSchema } from '@/domain/settings';
-import { useAction } from '@/hooks/useAction';
+import { useChangeSettings } from '@/hooks/useChangeSettings';
 import { usePersonalData } from '@/hooks/useStores';
-import { updateSettings } from '@/services/settings';
 
 export function LanguageRow(): ReactNode {
   const { t } = useTranslation();
   const language = usePersonalData(({ settings }) => settings.language);
-  const changeSettings = useAction(updateSettings);
+  const changeSettings = useChangeSettings();
   const [isPicking, setIsPicking] = useState(false);
 
   return (

@@ -8,9 +8,9 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/useAction';
+import { useChangeSettings } from '@/hooks/useChangeSettings';
 import { useDeviceState, usePersonalData } from '@/hooks/useStores';
 import { requestAlertPermission, requestCapturePermission } from '@/services/permissions';
-import { updateSettings } from '@/services/settings';
 
 interface Props {
   title: string;
@@ -68,7 +68,7 @@ export function AlertPermissionRow(): ReactNode {
 export function AutoCaptureRow(): ReactNode {
   const { t } = useTranslation();
   const isOn = usePersonalData(({ settings }) => settings.autoCapture);
-  const changeSettings = useAction(updateSettings);
+  const changeSettings = useChangeSettings();
   return (
     <SwitchRow
       leading={<IconTile icon={Zap} />}

@@ -14,7 +14,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LeadTimeChips } from '@/components/features/allocations/LeadTimeChips';
-import { ScrollContent, TabScreen } from '@/components/layout/Screen';
+import { ScrollContent } from '@/components/layout/ScrollContent';
+import { TabScreen } from '@/components/layout/TabScreen';
 import { Card, RowCard } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
 import { IconTile } from '@/components/ui/IconTile';
@@ -23,10 +24,9 @@ import { Paragraph } from '@/components/ui/Paragraph';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
-import { useAction } from '@/hooks/useAction';
+import { useChangeSettings } from '@/hooks/useChangeSettings';
 import { useAppContext } from '@/hooks/useAppContext';
 import { usePersonalData } from '@/hooks/useStores';
-import { updateSettings } from '@/services/settings';
 import { DeleteAllRow } from './DeleteAllRow';
 import { LanguageRow } from './LanguageRow';
 import { AutoCaptureRow, CapturePermissionRow } from './PermissionRows';
@@ -52,7 +52,7 @@ export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const { captureSource } = useAppContext();
   const settings = usePersonalData((data) => data.settings);
-  const changeSettings = useAction(updateSettings);
+  const changeSettings = useChangeSettings();
 
   return (
     <TabScreen title={t('settings.title')}>

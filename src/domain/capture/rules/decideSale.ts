@@ -58,7 +58,7 @@ function decideExecution(message: SaleExecution, context: SaleContext): Decision
 
 type SaleMessage = SaleExecution | ReviewRequest | UnknownStockSale;
 
-function decideHeldStock(message: SaleMessage, context: SaleContext): Decision {
+function decideSaleMessage(message: SaleMessage, context: SaleContext): Decision {
   if (message.kind === 'needsReview') return { action: 'requestReview', reason: message.reason };
   if (message.reviewReason !== null) return { action: 'requestReview', reason: message.reviewReason };
   if (context.isRepeatedText) return { action: 'requestReview', reason: 'repeatedText' };
@@ -73,7 +73,7 @@ function decideHeldStock(message: SaleMessage, context: SaleContext): Decision {
  */
 export function decideSale(message: SaleMessage, context: SaleContext): Decision {
   const { data, stockAllocations, otherBrokerageAllocations, pendingAllocations } = context;
-  const decision = decideHeldStock(message, context);
+  const decision = decideSaleMessage(message, context);
   if (decision.action !== 'requestReview' || decision.reason === 'repeatsManualSale') return decision;
   const heldAllocations = [...stockAllocations, ...otherBrokerageAllocations].filter(
     ({ id, quantity }) => getSoldQuantity(data.sales, id) < quantity,
