@@ -21,8 +21,9 @@ export function createFakeCaptureSource(
   const source: FakeCaptureSource = {
     permissionStatus,
     async postNotification(notification) {
-      if (source.permissionStatus === 'granted')
+      if (source.permissionStatus === 'granted') {
         await handleNotification?.({ postedAt: new Date(), ...notification });
+      }
     },
     registerHandler(handler) {
       handleNotification = handler;
