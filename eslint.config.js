@@ -91,4 +91,5 @@ module.exports = defineConfig([
   },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   prettierConfig,
+  { rules: { curly: ['error', 'multi-line'] } },
 ]);

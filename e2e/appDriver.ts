@@ -28,8 +28,9 @@ export async function acceptDisclaimer(page: Page) {
 export async function installApp(page: Page) {
   await page.goto('/');
   await acceptDisclaimer(page);
-  for (const name of ['Allow notification access', 'Continue', 'Allow alerts', 'Continue'])
+  for (const name of ['Allow notification access', 'Continue', 'Allow alerts', 'Continue']) {
     await pressButton(page, name);
+  }
   // This sample offering lists today, so its row shows that the catalogue has loaded.
   await expect(page.getByText('누리온소재')).toBeVisible();
 }

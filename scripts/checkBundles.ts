@@ -11,10 +11,12 @@ for (const platform of ['android', 'ios']) {
         (JSON.parse(readFileSync(join(directory, fileName), 'utf8')) as { sources: string[] }).sources,
     );
 
-  if (!sourcePaths.includes('/src/registerApp.tsx'))
+  if (!sourcePaths.includes('/src/registerApp.tsx')) {
     throw new Error(`${directory} has no source map of the app`);
+  }
   const forbiddenPaths = sourcePaths.filter((path) => /^\/(dev|test|e2e|bench)\//.test(path));
-  if (forbiddenPaths.length > 0)
+  if (forbiddenPaths.length > 0) {
     throw new Error(`The ${platform} bundle contains ${forbiddenPaths.join(', ')}`);
+  }
   console.log(`${platform}: ${sourcePaths.length} modules, none from dev/ or test/`);
 }

@@ -80,8 +80,9 @@ export function applyAllocationEdit(
   const duplicate = otherAllocations.find((other) => getUniquenessKey(other) === uniquenessKey);
   if (duplicate) {
     const merged = duplicateResolution && mergeAllocations(duplicate, allocation, duplicateResolution);
-    if (!merged || merged.quantity > MAX_QUANTITY)
+    if (!merged || merged.quantity > MAX_QUANTITY) {
       return { status: 'duplicate', existingQuantity: duplicate.quantity };
+    }
     allocation = merged;
     allocations = otherAllocations;
     sales = sales.map((sale) =>

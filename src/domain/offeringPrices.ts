@@ -56,8 +56,9 @@ export function getListingDayLimits({
   listingDate,
   subEnd,
 }: Offering): PriceRange | null {
-  if (finalPrice === null || market === 'KONEX' || (listingDate ?? subEnd) < PRICE_LIMIT_RULE_FIRST_DATE)
+  if (finalPrice === null || market === 'KONEX' || (listingDate ?? subEnd) < PRICE_LIMIT_RULE_FIRST_DATE) {
     return null;
+  }
   const low = (finalPrice * 60) / 100;
   const high = finalPrice * 4;
   return {

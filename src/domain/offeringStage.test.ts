@@ -11,6 +11,10 @@ it.each([
   expect(getOfferingStage(buildOffering(), today)).toBe(expectedStage);
 });
 
+it('does not await the listing of a subscription that ended long ago', () => {
+  expect(getOfferingStage(buildOffering({ listingDate: null }), '2027-09-01')).toBe('closed');
+});
+
 it('sorts recent subscriptions before older, upcoming and withdrawn ones', () => {
   const offerings = [
     buildOffering({ id: 'withdrawn', status: 'withdrawn' }),

@@ -2,7 +2,10 @@ import { compareStrings, groupBy } from './collections';
 import type { KstDate } from './kst';
 import type { Offering } from './offering';
 
-export type OfferingStage = 'open' | 'upcoming' | 'awaitingListing' | 'listed' | 'withdrawn';
+// A listing follows its subscription within weeks. After this, a missing date is a gap in the catalogue.
+const MAX_DAYS_TO_LISTING = 90;
+
+export type OfferingStage = 'open' | 'upcoming' | 'awaitingListing' | 'listed' | 'closed' | 'withdrawn';
 
 export interface OfferingSection {
   stage: OfferingStage;
@@ -17,7 +20,8 @@ export function getOfferingStage(
   if (status === 'withdrawn') return 'withdrawn';
   if (today < subStart) return 'upcoming';
   if (today <= subEnd) return 'open';
-  return listingDate !== null && listingDate < today ? 'listed' : 'awaitingListing';
+  if (listingDate !== null) return listingDate < today ? 'listed' : 'awaitingListing';
+  return countDaysBetween(subEnd, today) > MAX_DAYS_TO_LISTING ? 'closed' : 'awaitingListing';
 }
 
 // Sorts an unknown listing date after every known one.
@@ -33,6 +37,7 @@ const COMPARATORS: Record<OfferingStage, (left: Offering, right: Offering) => nu
   awaitingListing: (left, right) =>
     compareListingDates(left, right) || compareStrings(right.subEnd, left.subEnd),
   listed: (left, right) => compareListingDates(right, left),
+  closed: (left, right) => compareStrings(right.subEnd, left.subEnd),
   withdrawn: (left, right) => compareStrings(right.subStart, left.subStart),
 };
 

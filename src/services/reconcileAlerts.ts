@@ -53,8 +53,9 @@ async function applyDifference(
     if (!expectedIds.has(id)) await scheduler.cancelAlert(id);
   }
   for (const alert of expectedAlerts) {
-    if (reschedulesAll || !pendingFingerprints.has(toFingerprint(alert)))
+    if (reschedulesAll || !pendingFingerprints.has(toFingerprint(alert))) {
       await scheduler.scheduleAlert(alert);
+    }
   }
 }
 

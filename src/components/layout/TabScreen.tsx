@@ -16,7 +16,7 @@ export function TabScreen({ title, actions, children }: Props): ReactNode {
   const isFocused = useIsFocused();
   return (
     <View aria-hidden={!isFocused} className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
-      <View className="min-h-[68px] flex-row flex-wrap items-center gap-1 px-4 py-3">
+      <View className="min-h-[68px] flex-row flex-wrap content-center items-center gap-1 px-4 py-3">
         <Text role="heading" className="grow font-bold text-2xl">
           {title}
         </Text>

@@ -27,8 +27,9 @@ export function DayAgenda({ events, date }: { events: CalendarEvent[]; date: Kst
   }
 
   const nextEvents = events.filter((event) => event.date > date).slice(0, NEXT_EVENT_COUNT);
-  if (nextEvents.length === 0)
+  if (nextEvents.length === 0) {
     return <SectionHeader title={formatDate(date, 'long')} detail={t('calendar.noEvents')} />;
+  }
   return (
     <>
       <SectionHeader

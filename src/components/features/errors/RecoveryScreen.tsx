@@ -17,8 +17,9 @@ export function RecoveryScreen({ cause }: { cause: 'unreadable' | 'newerVersion'
 
   const retryLoading = useAction(async ({ personalStore }) => {
     await personalStore.hydrate();
-    if (personalStore.state.getState().status !== 'ready')
+    if (personalStore.state.getState().status !== 'ready') {
       showToast({ tone: 'danger', message: t('recovery.retryFailed') });
+    }
   });
 
   return (

@@ -29,7 +29,7 @@ const VISIBLE_STAGES = {
   awaitingListing: ['awaitingListing'],
   listed: ['listed'],
   // A search covers every stage: the user need not know where an offering is.
-  search: ['open', 'upcoming', 'awaitingListing', 'listed', 'withdrawn'],
+  search: ['open', 'upcoming', 'awaitingListing', 'listed', 'closed', 'withdrawn'],
 } as const;
 
 function OfferingBrowser(): ReactNode {

@@ -20,6 +20,8 @@ export function getStageBadge(offering: Offering, today: KstDate, t: TFunction):
         : { label: t('status.listingIn', { dDay: formatDDay(listingDate, today, t) }), color: 'accent' };
     case 'listed':
       return { label: t('status.listed') };
+    case 'closed':
+      return { label: t('status.closed') };
     case 'withdrawn':
       return { label: t('status.withdrawn'), color: 'danger' };
   }

@@ -68,7 +68,8 @@ export function getQuantityRole(token: NumberToken): QuantityRole {
   const isBelowAnyAmount = hasColon && value !== null && value < MIN_KRW_AMOUNT;
   const isBareQuantity = isBareValue(token) && (isBelowAnyAmount || /수량|수$/.test(label));
   if (unit !== 'shares' && !isBareQuantity) return 'unrelated';
-  if (ESTIMATE_LABEL.test(label) || GENERAL_LABEL.test(label) || GENERAL_SUFFIX.test(suffix))
+  if (ESTIMATE_LABEL.test(label) || GENERAL_LABEL.test(label) || GENERAL_SUFFIX.test(suffix)) {
     return 'unrelated';
+  }
   return unit === 'shares' ? getShareCountRole(token) : (findRoleByLabel(label) ?? 'unrelated');
 }

@@ -76,8 +76,9 @@ export function readAllottedQuantity(text: string): QuantityReading {
 
   if (tokens.length === 0) {
     if (zeroStatementIndex === -1) return { status: 'absent' };
-    if (tokensByRole.has('unexplained') || PARTIAL_ZERO.test(extractStatement(text, zeroStatementIndex)))
+    if (tokensByRole.has('unexplained') || PARTIAL_ZERO.test(extractStatement(text, zeroStatementIndex))) {
       return { status: 'conflicting', index: zeroStatementIndex };
+    }
     return { status: 'read', quantity: 0, index: zeroStatementIndex };
   }
 

@@ -30,8 +30,9 @@ function listPossibleHolderIds(
 /** The quantity never changes. An equal one supplies the offering and the account where they are missing. */
 function decideLaterMessage(allocation: Allocation, message: AllocationResult): Decision {
   if (hasDifferentAccount(allocation, message)) return { action: 'requestReview', reason: 'unknownHolder' };
-  if (allocation.quantity !== message.quantity)
+  if (allocation.quantity !== message.quantity) {
     return { action: 'requestReview', reason: 'quantityMismatch' };
+  }
 
   const { offeringId } = message;
   const maskedAccount = allocation.maskedAccount ?? message.maskedAccount;
