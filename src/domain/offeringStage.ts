@@ -1,5 +1,5 @@
 import { compareStrings, groupBy } from './collections';
-import type { KstDate } from './kst';
+import { countDaysBetween, type KstDate } from './kst';
 import type { Offering } from './offering';
 
 // A listing follows its subscription within weeks. After this, a missing date is a gap in the catalogue.
