@@ -12,3 +12,16 @@ it('counts UTF-8 bytes', () => {
 
   expect(byteCount).toBe(Buffer.byteLength(text));
 });
+
+it.each([
+  ['replaced', (records: object[]) => records.with(70, { id: 'changed' })],
+  ['removed', (records: object[]) => records.toSpliced(70, 1)],
+  ['appended', (records: object[]) => [...records, { id: 'new' }]],
+])('reuses no stale text after a record is %s', (_description, changeRecords) => {
+  const records = Array.from({ length: 120 }, (_, id) => ({ id }));
+  serializeEnvelope(1, { records });
+
+  const changedData = { records: changeRecords(records) };
+
+  expect(JSON.parse(serializeEnvelope(1, changedData).text).data).toEqual(changedData);
+});

@@ -5,6 +5,7 @@ import Zap from 'lucide-react-native/icons/zap';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { openOffering } from '@/components/features/offerings/OfferingRow';
 import { Badge } from '@/components/ui/Badge';
 import { RowCard } from '@/components/ui/Card';
@@ -82,6 +83,16 @@ function HoldingRow({ holding: { allocation, remainingQuantity } }: { holding: H
   );
 }
 
+/** Every save rebuilds all groups, so they are compared by what they show. */
+function arePropsEqual(previous: Props, next: Props): boolean {
+  return (
+    previous.today === next.today &&
+    previous.group.offering === next.group.offering &&
+    previous.group.holdings.length === next.group.holdings.length &&
+    previous.group.holdings.every((holding, index) => shallow(holding, next.group.holdings[index]))
+  );
+}
+
 export const AllocationGroupCard = memo(function AllocationGroupCard({ group, today }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatShares, formatWon, formatDate } = useFormatter();
@@ -134,4 +145,4 @@ export const AllocationGroupCard = memo(function AllocationGroupCard({ group, to
       )}
     </RowCard>
   );
-});
+}, arePropsEqual);
