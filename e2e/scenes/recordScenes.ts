@@ -1,4 +1,4 @@
-import { buildSettings } from '../../test/builders';
+import { buildSale, buildSettings } from '../../test/builders';
 import type { Scene } from './openScene';
 import { EDGE_CASE_RECORDS, NOTICE_RECORDS, SAMPLE_RECORDS } from './sampleRecords';
 
@@ -105,7 +105,11 @@ export const RECORD_SCENES: Scene[] = [
   },
   {
     name: 'sale-edit',
-    path: '/sale?saleId=s_o_120',
+    path: '/sale?saleId=s_1',
+    records: {
+      ...SAMPLE_RECORDS,
+      sales: [buildSale({ allocationId: 'a_today', date: TODAY, unitPrice: 15_500, tax: 372 })],
+    },
     afterLoad: ({ t, scrollToText }) => scrollToText(t('sale.profit')),
   },
   {

@@ -29,7 +29,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
       {toast && (
         <View
           role="alert"
-          className="absolute inset-x-4 flex-row items-center gap-2.5 rounded-control border border-outline bg-surface px-4 py-3.5"
+          className="absolute inset-x-4 flex-row items-center gap-2.5 rounded-control border border-muted/40 bg-surface px-4 py-3.5"
           style={{
             top: insets.top + 8,
             pointerEvents: 'none',

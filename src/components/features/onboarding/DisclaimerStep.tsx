@@ -22,15 +22,8 @@ export function DisclaimerStep({
   const { t } = useTranslation();
   const [isAccepted, setIsAccepted] = useState(false);
 
-  return (
-    <OnboardingPage
-      step="disclaimer"
-      steps={steps}
-      footer={<Button label={t('actions.continue')} isDisabled={!isAccepted} onPress={onContinue} />}
-    >
-      <Card>
-        <Paragraph icon={ShieldAlert} title={t('disclaimer.title')} text={t('disclaimer.text')} />
-      </Card>
+  const footer = (
+    <>
       <ListRow
         role="checkbox"
         aria-checked={isAccepted}
@@ -44,6 +37,15 @@ export function DisclaimerStep({
           isAccepted ? 'border-accent' : 'border-outline',
         )}
       />
+      <Button label={t('actions.continue')} isDisabled={!isAccepted} onPress={onContinue} />
+    </>
+  );
+
+  return (
+    <OnboardingPage step="disclaimer" steps={steps} footer={footer}>
+      <Card>
+        <Paragraph icon={ShieldAlert} title={t('disclaimer.title')} text={t('disclaimer.text')} />
+      </Card>
     </OnboardingPage>
   );
 }
