@@ -13,6 +13,14 @@ import { readLabelledNames } from './readStockNames';
 // Korean law requires this mark at the start of a commercial message.
 const ADVERT_MARK = /[([] ?광고 ?[)\]]/;
 
+/** Signs of an unfinished result that consist only of known words and punctuation. */
+const PARTIAL_RESULT_MARKS = [
+  /\d ?주 ?~/, // An open range
+  /(?:안내|결과|주) ?\(1\/\d\)|^\(1\/\d\)/m, // The first of several messages
+  /배정 ?신청 ?안내/, // An application for an allocation
+  /비고 ?: ?\d차/, // One of several rounds
+];
+
 function parseContent(text: string, brokerage: string | null): ParsedContent | null {
   const allocation = parseAllocation(text);
   const sale = parseSale(text, brokerage);
@@ -35,10 +43,11 @@ export function parseMessage(rawText: string, senderBrokerage: string | null = n
   const labelledNameKeys = [...new Set(names.map(({ name }) => normalizeStockName(name)))];
   const accounts = readMaskedAccounts(text);
   const isNameCutOff = names.some(({ isCutOff }) => isCutOff);
+  const isPartial = PARTIAL_RESULT_MARKS.some((mark) => mark.test(text));
 
   let { reviewReason } = content;
   if (isNameCutOff || isResultCutOff(text, content.statement)) reviewReason = 'truncated';
-  else if (labelledNameKeys.length > 1 || accounts.length > 1) reviewReason = 'ambiguous';
+  else if (labelledNameKeys.length > 1 || accounts.length > 1 || isPartial) reviewReason = 'ambiguous';
 
   const nameKeys = names.length > 0 ? labelledNameKeys : listCandidateNameKeys(content);
   return {
