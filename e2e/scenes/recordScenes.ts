@@ -1,6 +1,6 @@
 import { buildSale, buildSettings } from '../../test/builders';
 import type { Scene } from './openScene';
-import { EDGE_CASE_RECORDS, NOTICE_RECORDS, SAMPLE_RECORDS } from './sampleRecords';
+import { EDGE_CASE_RECORDS, NOTICE_RECORDS, SAMPLE_RECORDS, TODAY } from './sampleRecords';
 
 const EDIT_PATH = '/allocation?allocationId=a_upcoming';
 const SALE_PATH = '/sale?allocationId=a_today';

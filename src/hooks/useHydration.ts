@@ -3,7 +3,10 @@ import { useStore } from 'zustand';
 import type { StoreState } from '@/store/createPersistedStore';
 import { useAppContext } from './useAppContext';
 
-/** Loads the stores. Returns `loading` until all have settled, and then the personal store's status. */
+// After the first screen has rendered, and before a user can have filled in a form.
+const WRITE_PREPARATION_DELAY_MS = 1_500;
+
+/** Loads the stores. Returns `loading` until all have loaded, and then the personal store's status. */
 export function useHydration(): StoreState<unknown>['status'] {
   const { personalStore, catalogueStore, detailStore } = useAppContext();
   const personalStatus = useStore(personalStore.state, ({ status }) => status);
@@ -13,6 +16,12 @@ export function useHydration(): StoreState<unknown>['status'] {
   useEffect(() => {
     for (const store of [personalStore, catalogueStore, detailStore]) void store.hydrate();
   }, [personalStore, catalogueStore, detailStore]);
+
+  useEffect(() => {
+    if (personalStatus !== 'ready') return;
+    const timer = setTimeout(personalStore.prepareWrite, WRITE_PREPARATION_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [personalStore, personalStatus]);
 
   return catalogueStatus === 'loading' || detailStatus === 'loading' ? 'loading' : personalStatus;
 }

@@ -45,6 +45,8 @@ export interface PersistedStore<Data> {
   update: (getNextData: (data: Data) => Data) => Promise<void>;
   /** Replaces the stored value even when it is unreadable. */
   overwrite: (data: Data) => Promise<void>;
+  /** Serializes the current data ahead of time, so that the next write serializes only what changed. */
+  prepareWrite: () => void;
 }
 
 const envelopeSchema = z.object({ version: z.int(), data: z.unknown() });
@@ -109,5 +111,6 @@ export function createPersistedStore<Data extends object>(
         if (nextData !== data) await write(nextData);
       }),
     overwrite: (data) => enqueue(() => write(data)),
+    prepareWrite: () => void serializeEnvelope(version, state.getState().data),
   };
 }

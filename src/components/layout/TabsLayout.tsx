@@ -53,6 +53,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   );
 }
 
+/** The router renders every mounted tab again on a return to the tabs, so the tab screens are memoized. */
 export function TabsLayout(): ReactNode {
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}>

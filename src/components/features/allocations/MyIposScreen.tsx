@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { CONTENT_CLASS_NAME } from '@/components/layout/ScrollContent';
@@ -54,7 +54,7 @@ function openAllocationForm(): void {
   router.navigate('/allocation');
 }
 
-export function MyIposScreen(): ReactNode {
+export const MyIposScreen = memo(function MyIposScreen(): ReactNode {
   const { t } = useTranslation();
   const { captureSource } = useAppContext();
   const today = useToday();
@@ -129,4 +129,4 @@ export function MyIposScreen(): ReactNode {
       />
     </TabScreen>
   );
-}
+});

@@ -1,6 +1,6 @@
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Star from 'lucide-react-native/icons/star';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CatalogueRefreshControl } from '@/components/features/offerings/CatalogueRefreshControl';
@@ -20,7 +20,7 @@ import { useToday } from '@/hooks/useClock';
 import { useFavoriteFilter } from '@/hooks/useFavoriteFilter';
 import { DayAgenda } from './DayAgenda';
 
-export function CalendarScreen(): ReactNode {
+export const CalendarScreen = memo(function CalendarScreen(): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const { syncedAt, hasFailed } = useSyncStatus();
@@ -97,4 +97,4 @@ export function CalendarScreen(): ReactNode {
       </ScrollContent>
     </TabScreen>
   );
-}
+});

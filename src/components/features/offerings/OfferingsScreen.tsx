@@ -1,7 +1,7 @@
 import ListX from 'lucide-react-native/icons/list-x';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Star from 'lucide-react-native/icons/star';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { memo, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { CONTENT_CLASS_NAME, ScrollContent } from '@/components/layout/ScrollContent';
@@ -132,7 +132,7 @@ function OfferingBrowser(): ReactNode {
   );
 }
 
-export function OfferingsScreen(): ReactNode {
+export const OfferingsScreen = memo(function OfferingsScreen(): ReactNode {
   const { t } = useTranslation();
   const { syncedAt, hasFailed } = useSyncStatus();
   return (
@@ -144,4 +144,4 @@ export function OfferingsScreen(): ReactNode {
       )}
     </TabScreen>
   );
-}
+});

@@ -3,7 +3,7 @@ import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TabScreen } from '@/components/layout/TabScreen';
 import { Chip } from '@/components/ui/Chip';
@@ -17,7 +17,7 @@ import { useRealizedSales } from '@/hooks/useRecords';
 import { usePersonalData } from '@/hooks/useStores';
 import { YearReport } from './YearReport';
 
-export function ReturnsScreen(): ReactNode {
+export const ReturnsScreen = memo(function ReturnsScreen(): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const realizedSales = useRealizedSales();
@@ -79,4 +79,4 @@ export function ReturnsScreen(): ReactNode {
       )}
     </TabScreen>
   );
-}
+});

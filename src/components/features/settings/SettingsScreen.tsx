@@ -10,7 +10,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import Star from 'lucide-react-native/icons/star';
 import Sun from 'lucide-react-native/icons/sun';
 import Users from 'lucide-react-native/icons/users';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LeadTimeChips } from '@/components/features/allocations/LeadTimeChips';
@@ -48,7 +48,7 @@ function LinkRow({ icon, title, route }: { icon: LucideIcon; title: string; rout
   );
 }
 
-export function SettingsScreen(): ReactNode {
+export const SettingsScreen = memo(function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const { captureSource } = useAppContext();
   const settings = usePersonalData((data) => data.settings);
@@ -123,4 +123,4 @@ export function SettingsScreen(): ReactNode {
       </ScrollContent>
     </TabScreen>
   );
-}
+});
