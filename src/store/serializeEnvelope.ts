@@ -40,8 +40,9 @@ function serializeChunk(firstRecord: object, records: object[]): JsonText {
 function serializeCollection(records: object[]): JsonText {
   const chunks: JsonText[] = [];
   records.forEach((record, index) => {
-    if (index % CHUNK_LENGTH === 0)
+    if (index % CHUNK_LENGTH === 0) {
       chunks.push(serializeChunk(record, records.slice(index, index + CHUNK_LENGTH)));
+    }
   });
   return joinTexts('[', chunks, ']');
 }
