@@ -1,5 +1,3 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,7 +6,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { addDays, getMonth, shiftMonth } from '@/domain/kst';
 import { useFormatter } from '@/hooks/useFormatter';
 import { CalendarDay, CalendarDayContext, type CalendarDayOptions } from './CalendarDay';
-import { IconButton } from './IconButton';
+import { MonthStepper } from './MonthStepper';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -64,18 +62,7 @@ export function MonthCalendar({ month, onMonthChange, ...dayOptions }: Props): R
             {t('common.today')}
           </Text>
         </Touchable>
-        <IconButton
-          icon={ChevronLeft}
-          color="secondary"
-          label={t('actions.previousMonth')}
-          onPress={() => onMonthChange(shiftMonth(month, -1))}
-        />
-        <IconButton
-          icon={ChevronRight}
-          color="secondary"
-          label={t('actions.nextMonth')}
-          onPress={() => onMonthChange(shiftMonth(month, 1))}
-        />
+        <MonthStepper month={month} onChange={onMonthChange} />
       </View>
       <GestureDetector gesture={swipeGesture} touchAction="pan-y">
         <View collapsable={false}>

@@ -1,14 +1,11 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { ColumnChart } from '@/components/ui/ColumnChart';
-import { IconButton } from '@/components/ui/IconButton';
+import { MonthStepper } from '@/components/ui/MonthStepper';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { shiftMonth } from '@/domain/kst';
 import type { MonthReturns } from '@/domain/returns';
 import { useAmountMask } from '@/hooks/useAmountMask';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -46,18 +43,7 @@ export function MonthlyChart({ months, selectedMonth, onSelectMonth }: Props): R
             {describeMonth(selectedMonth, selectedProfit)}
           </Text>
         </View>
-        <IconButton
-          icon={ChevronLeft}
-          color="secondary"
-          label={t('actions.previousMonth')}
-          onPress={() => onSelectMonth(shiftMonth(selectedMonth, -1))}
-        />
-        <IconButton
-          icon={ChevronRight}
-          color="secondary"
-          label={t('actions.nextMonth')}
-          onPress={() => onSelectMonth(shiftMonth(selectedMonth, 1))}
-        />
+        <MonthStepper month={selectedMonth} onChange={onSelectMonth} />
       </View>
       <View className="pb-6">
         <ColumnChart columns={columns} />
